@@ -1,0 +1,48 @@
+// Hermes has no Intl.PluralRules, which i18next needs for the six Arabic plural forms.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+
+import { arabicTranslations } from './ar';
+import { englishTranslations } from './en';
+
+export const LANGUAGES = ['en', 'ar'];
+
+const i18n = createInstance({
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    showSupportNotice: false,
+    resources: { en: { translation: englishTranslations }, ar: { translation: arabicTranslations } },
+    // Values are rendered as native text, not HTML. The PDF report escapes its own output.
+    interpolation: { escapeValue: false },
+});
+i18n.init();
+
+/**
+ * Translates `key`. The language is set once per launch, because changing the layout direction reloads the app, so
+ * components need no subscription. Never call this at module scope: the language is not set yet.
+ */
+export function t(key, values) {
+    return i18n.t(key, values);
+}
+
+export function hasTranslation(key, values) {
+    return i18n.exists(key, values);
+}
+
+export function getLanguage() {
+    return i18n.language;
+}
+
+export function setLanguage(language) {
+    i18n.changeLanguage(language);
+}
+
+export function isRightToLeft() {
+    return i18n.language === 'ar';
+}
+
+/** `languageSetting` is 'system' or one of LANGUAGES. `deviceLanguages` is in the user's order of preference. */
+export function resolveLanguage(languageSetting, deviceLanguages) {
+    return [languageSetting, ...deviceLanguages].find((language) => LANGUAGES.includes(language)) ?? 'en';
+}
