@@ -1,1 +1,9 @@
-export const widget = {};
+export const widget = {
+    offToday: 'راحة اليوم',
+    next: 'التالية',
+    nextHeading: 'التالية · {{date}}',
+    nextSummary: 'التالية: {{type}}، {{date}}',
+    noNextShift: 'لا توجد ورديات قادمة',
+    signedOut: 'سجّل الدخول من التطبيق',
+    expired: 'افتح التطبيق للتحديث',
+};
