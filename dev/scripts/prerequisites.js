@@ -1,0 +1,61 @@
+const { spawnSync } = require('node:child_process');
+const { once } = require('node:events');
+const fs = require('node:fs');
+const net = require('node:net');
+const path = require('node:path');
+
+const { LOOPBACK_HOST } = require('../emulators/constants');
+const { SetupError } = require('./processes');
+
+/** Returns the full path of the first of `names` that is on PATH, or `undefined`. */
+function findExecutable(names) {
+    const directories = process.env.PATH.split(path.delimiter);
+    return names
+        .flatMap((name) => directories.map((directory) => path.join(directory, name)))
+        .find((executablePath) => fs.existsSync(executablePath));
+}
+
+function listMissingEmulatorTools() {
+    const messages = [];
+    // macOS has a `java` stub even when no runtime is installed, so finding the file is not enough.
+    if (spawnSync('java', ['-version']).status !== 0) {
+        messages.push('Java is not on PATH. The Firestore emulator needs a Java runtime, version 17 or later.');
+    }
+    if (!findExecutable(['firebase'])) {
+        messages.push('The Firebase CLI is not on PATH. Install it with: npm install --global firebase-tools@14');
+    }
+    return messages;
+}
+
+async function isPortBusy(port) {
+    const server = net.createServer();
+    try {
+        await once(server.listen(port, LOOPBACK_HOST), 'listening');
+    } catch {
+        return true;
+    }
+    await once(server.close(), 'close');
+    return false;
+}
+
+async function listBusyPorts(ports) {
+    const messages = [];
+    for (const [name, port] of Object.entries(ports)) {
+        if (await isPortBusy(port)) {
+            messages.push(
+                `Port ${port} (${name}) is in use. Stop the process that uses it, or set WARDIYA_PORT_OFFSET.`,
+            );
+        }
+    }
+    return messages;
+}
+
+/** Throws one line for each missing tool and for each of `ports` that is in use. */
+async function checkPrerequisites(ports) {
+    const messages = [...listMissingEmulatorTools(), ...(await listBusyPorts(ports))];
+    if (messages.length > 0) {
+        throw new SetupError(messages.join('\n'));
+    }
+}
+
+module.exports = { checkPrerequisites, findExecutable };
