@@ -2,6 +2,7 @@ export const errors = {
     unexpected: 'Something went wrong. Please try again.',
     offline: 'No network. Check your connection and try again.',
     storageFailed: 'Not saved. Free some space on your phone and try again.',
+    syncRefused: 'Saved on this phone, but the server did not accept it.',
     shiftOverlap: 'That clashes with another of your shifts.',
     tooManyRequests: 'Too many tries. Wait a little, then try again.',
     invalidArgument: 'Check what you entered and try again.',

@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+function subscribeToState(expectedState, listener) {
+    const subscription = AppState.addEventListener('change', (state) => state === expectedState && listener());
+    return () => subscription.remove();
+}
+
+/** Each function returns its unsubscribe function. */
+export function createAppState() {
+    return {
+        onForeground: (listener) => subscribeToState('active', listener),
+        onBackground: (listener) => subscribeToState('background', listener),
+    };
+}

@@ -1,0 +1,64 @@
+import { createBackoff } from './backoff';
+
+/** A Firestore listener ends at its first error. This registry subscribes again with backoff. */
+export function createListenerRegistry() {
+    const listeners = new Set();
+
+    /**
+     * `subscribe(onSnapshot, onError)` starts a database listener and returns its unsubscribe function.
+     * `handleSnapshot` receives one snapshot at a time. If it rejects, the later snapshots are discarded and the
+     * listener restarts, because a snapshot holds only the changes since the one before.
+     */
+    function listen({ subscribe, handleSnapshot, handleError }) {
+        const backoff = createBackoff(connect);
+        let connection = null;
+
+        function disconnect() {
+            connection?.unsubscribe();
+            connection = null;
+        }
+
+        function connect() {
+            if (connection) {
+                return;
+            }
+            const current = { tail: Promise.resolve() };
+            const fail = (error) => {
+                if (connection === current) {
+                    disconnect();
+                    backoff.schedule();
+                    handleError?.(error);
+                }
+            };
+            const processSnapshot = async (snapshot) => {
+                if (connection === current) {
+                    await handleSnapshot(snapshot);
+                }
+                if (connection === current && !snapshot.isFromCache) {
+                    backoff.reset();
+                }
+            };
+            connection = current;
+            current.unsubscribe = subscribe((snapshot) => {
+                current.tail = current.tail.then(() => processSnapshot(snapshot)).catch(fail);
+            }, fail);
+        }
+
+        function stop() {
+            disconnect();
+            backoff.reset();
+            listeners.delete(listener);
+        }
+
+        const listener = { connect, stop };
+        listeners.add(listener);
+        connect();
+        return stop;
+    }
+
+    return {
+        listen,
+        restartFailed: () => listeners.forEach((listener) => listener.connect()),
+        stopAll: () => listeners.forEach((listener) => listener.stop()),
+    };
+}
