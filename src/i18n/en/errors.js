@@ -20,4 +20,16 @@ export const errors = {
     alreadyInGroup: 'You are already in a group. Leave it first.',
     notGroupOwner: 'Only the group’s owner can do this.',
     notGroupMember: 'That person is no longer in the group.',
+    rosterIsPdf: 'A PDF cannot be imported. Ask for the Excel file, or copy your shifts from it and paste them.',
+    rosterIsPhoto: 'A photo cannot be imported. Ask for the Excel file, or tap your days in Quick fill.',
+    rosterIsLegacyWorkbook: 'This is an old Excel file (.xls). Open it in Excel or Google Sheets and save it as .xlsx.',
+    rosterUnsupported:
+        'This kind of file cannot be imported. Save it as .xlsx or .csv, or copy the table and paste it.',
+    rosterWorkbookUnreadable: 'This Excel file is damaged or has a password. Open it and save a new .xlsx copy.',
+    rosterNotUtf8:
+        'The text in this file is not UTF-8. Save it as .xlsx or “CSV UTF-8”, or copy the table and paste it.',
+    rosterEmpty: 'This file is empty. Download it again, or ask for a new copy.',
+    rosterTooLarge: 'This roster is too large (over 2 MB, or 20 MB unpacked). Copy your month into a new file.',
+    rosterTooManyRows: 'This roster has more than 5,000 rows. Copy your month into a new file.',
+    fileUnreadable: 'The file could not be opened. Download it to this phone and try again.',
 };

@@ -1,0 +1,61 @@
+import { getTypeOfHours, parseHours, removeHours } from './hours';
+import { memoize } from './memoize';
+import { listWords, normalizeText, removeArticle } from './text';
+
+const OFF = 'off';
+const LABELS_BY_MEANING = {
+    day: ['D', 'Day', 'Days', 'Long day', 'نهار', 'نهاري', 'نهارية', 'داي'],
+    night: ['N', 'Night', 'Nights', 'ليل', 'ليلي', 'ليلية', 'سهر', 'سهرة', 'نايت'],
+    dayWork: ['DW', 'Day work', 'Morning', 'صباحي', 'صباحية', 'عمل', 'عمل يومي', 'داي ورك'],
+    [OFF]: ['Off', 'Day off', 'X', 'Rest', 'راحة', 'إجازة', 'أوف'],
+};
+// These words mean a duty of any type, so they add nothing to "Night shift" and leave "On call" undecided.
+const DUTY_WORDS = new Set(listWords('shift duty on call oncall نبطشية نبطشي نوبتجية نوباتجية وردية شيفت شفت'));
+
+function listLabelWords(text) {
+    return listWords(text).map(removeArticle);
+}
+
+const MEANINGS = new Map(
+    Object.entries(LABELS_BY_MEANING).flatMap(([meaning, labels]) =>
+        labels.map((label) => [listLabelWords(label).join(''), meaning]),
+    ),
+);
+
+/** Returns the key under which the user's choice for `label` is remembered. */
+export function getLabelKey(label) {
+    return listLabelWords(label).join(' ') || label;
+}
+
+function parseSingleLabel(label) {
+    const text = normalizeText(label);
+    const textWithoutHours = removeHours(text);
+    const hasHours = textWithoutHours !== text;
+    const specificWords = listLabelWords(textWithoutHours).filter((word) => !DUTY_WORDS.has(word));
+    const meaning = MEANINGS.get(specificWords.join(''));
+    if (meaning === OFF || /^[-_.×/ ]*$/.test(text)) {
+        return { isOff: true, isRecognized: false };
+    }
+
+    const hours = parseHours(text, meaning);
+    const typeOfHours = hours && getTypeOfHours(hours);
+    if (meaning) {
+        const isContradicted = hasHours && (!hours || (meaning === 'night') !== (typeOfHours === 'night'));
+        return { label, type: isContradicted ? null : meaning, hours, isRecognized: true };
+    }
+    const isAnyDuty = specificWords.length === 0 && listWords(text).length > 0;
+    return { label, type: isAnyDuty ? typeOfHours : null, hours, isRecognized: isAnyDuty };
+}
+
+/**
+ * Returns the shifts that a cell's `text` names as `[{ label, type, hours }]`: none for a day off and two for "D+N".
+ * `type` is `null` when the label is unknown or contradicts its hours; `hours` is `null` unless they are written.
+ */
+export function parseLabels(text) {
+    const parts = text.split(/[+&/,،]/).map((part) => parseSingleLabel(part.trim()));
+    const shifts = parts.length === 1 || parts.every((part) => part.type) ? parts : [parseSingleLabel(text)];
+    return shifts.filter((shift) => !shift.isOff).map(({ label, type, hours }) => ({ label, type, hours }));
+}
+
+/** Returns whether `text` names a duty, even one of undecided type such as "On call". */
+export const isShiftLabel = memoize((text) => parseSingleLabel(text).isRecognized);

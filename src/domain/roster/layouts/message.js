@@ -1,0 +1,66 @@
+// One person's shifts in a chat message: a date and a label on each line.
+import { extractDateParts } from '../dateParts';
+import { removeHours } from '../hours';
+import { isShiftLabel } from '../labels';
+import { formatRow } from '../table';
+import { listWords, normalizeText } from '../text';
+
+const MAX_LINE_LENGTH = 300;
+// WhatsApp prefixes each copied or exported message with when it was sent and by whom. That date is not a shift.
+const SENDER_PATTERN = /^(?:\[[^\]]*:[^\]]*\]|[\d/.]+,? \d{1,2}:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
+const LIST_NUMBER_PATTERN = /^\d{1,2}[.)-] (?=.*\d)/;
+
+function trimPunctuation(text) {
+    return text.replace(/^[-\s,،;:.|*_~•>=()"]+|[-\s,،;:.|*_~•>="]+$/g, '');
+}
+
+/** Returns `normalizedLabel` in the spelling that it has in `line`, for display. */
+function restoreSpelling(normalizedLabel, line) {
+    const words = line.split(' ');
+    const wordCount = normalizedLabel.split(' ').length;
+    const candidates = words.map((_, index) => trimPunctuation(words.slice(index, index + wordCount).join(' ')));
+    return candidates.find((candidate) => normalizeText(candidate) === normalizedLabel) ?? normalizedLabel;
+}
+
+function extractLineDate(line) {
+    const withoutListNumber = extractDateParts(normalizeText(line).replace(LIST_NUMBER_PATTERN, ''));
+    const isComplete = withoutListNumber?.dateParts.month || Number.isInteger(withoutListNumber?.dateParts.weekday);
+    return isComplete ? withoutListNumber : extractDateParts(line);
+}
+
+function readShift(text) {
+    const extracted = extractLineDate(text);
+    if (!extracted) {
+        return { text, reason: 'missingDate' };
+    }
+    const { dateParts } = extracted;
+    const label = trimPunctuation(extracted.remainder.replace(/\( *\)/g, ' ').replace(/ +/g, ' '));
+    // A number at the start of a sentence ("3 interns are away") is not a day of the month.
+    if (dateParts.month === null && dateParts.weekday === null && !isShiftLabel(label)) {
+        return { text, reason: 'missingDate' };
+    }
+    if (listWords(label).length === 0) {
+        return { text, reason: 'missingLabel' };
+    }
+    if (/(^|[^a-z])\d/.test(removeHours(label))) {
+        return { text, reason: 'severalDates' };
+    }
+    return { text, name: null, dateParts, label: restoreSpelling(label, text) };
+}
+
+function readLine(line) {
+    if (line.length > MAX_LINE_LENGTH) {
+        return [{ text: line, reason: 'severalDates' }];
+    }
+    const shifts = line.split(/[,،;]/).map((part) => readShift(part.trim()));
+    return shifts.every((shift) => shift.dateParts) ? shifts : [readShift(line)];
+}
+
+export function readMessage(rows) {
+    const assignments = rows
+        .flatMap((row) => formatRow(row).split('\n'))
+        .flatMap((line) => readLine(line.replace(SENDER_PATTERN, '')));
+    const firstShiftIndex = assignments.findIndex((assignment) => assignment.dateParts);
+    const titleRows = assignments.slice(0, Math.max(firstShiftIndex, 0)).map(({ text }) => [text]);
+    return [{ titleRows, assignments }];
+}

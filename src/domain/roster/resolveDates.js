@@ -1,0 +1,107 @@
+import { isExists } from 'date-fns/isExists';
+
+import { addMonthsToMonthKey, getMonthKey, toLocalDate } from '../dates';
+import { parseMonthName } from './calendarWords';
+import { listWords } from './text';
+
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2099;
+// A step back of this many days on a date axis (31, 1) is the start of the next month.
+const MIN_ROLLOVER_DAYS = 20;
+// Two dates such as 1/2 and 1/3 are plausible in both orders.
+const MIN_MONTH_FIRST_DATE_COUNT = 3;
+
+function formatMonthKey(year, month) {
+    return `${year}-${String(month).padStart(2, '0')}`;
+}
+
+/** Returns the year that puts `month` closest to `monthKey`, so "2 Jan" in a December roster is next year's. */
+function getNearestYear(month, monthKey) {
+    const [referenceYear, referenceMonth] = monthKey.split('-').map(Number);
+    return referenceYear + Math.round((referenceMonth - month) / 12);
+}
+
+/** Returns `{ date }`, or `{ reason }` when the parts are impossible or contradict their weekday. */
+export function resolveDate(dateParts, { monthKey, isMonthFirst }) {
+    const isSwapped = isMonthFirst && dateParts.isOrderAmbiguous;
+    const day = isSwapped ? dateParts.month : dateParts.day;
+    const writtenMonth = isSwapped ? dateParts.day : dateParts.month;
+    const defaultMonthKey = dateParts.monthOffset ? addMonthsToMonthKey(monthKey, dateParts.monthOffset) : monthKey;
+    const month = writtenMonth ?? Number(defaultMonthKey.slice(5));
+    const year = dateParts.year ?? getNearestYear(month, defaultMonthKey);
+
+    if (year < MIN_YEAR || year > MAX_YEAR || !isExists(year, month - 1, day)) {
+        return { reason: 'impossibleDate' };
+    }
+    const date = `${formatMonthKey(year, month)}-${String(day).padStart(2, '0')}`;
+    if (dateParts.weekday !== null && dateParts.weekday !== toLocalDate(date).getDay()) {
+        return { reason: 'weekdayMismatch', conflictingDate: date };
+    }
+    return { date };
+}
+
+/** Returns `{ monthKey, dateCount }` for the month that holds most of the distinct `dates`. */
+export function findMainMonth(dates) {
+    const dateCounts = new Map();
+    let mainMonth = { monthKey: null, dateCount: 0 };
+    for (const date of new Set(dates)) {
+        const monthKey = getMonthKey(date);
+        const dateCount = (dateCounts.get(monthKey) ?? 0) + 1;
+        dateCounts.set(monthKey, dateCount);
+        if (dateCount > mainMonth.dateCount) {
+            mainMonth = { monthKey, dateCount };
+        }
+    }
+    return mainMonth;
+}
+
+/**
+ * Numeric dates are day first, unless the column only makes sense month first: that order puts more of its dates
+ * in one month, and the evidence is more than one mistyped date could produce.
+ */
+export function isMonthFirstColumn(datePartsList, monthKey) {
+    const ambiguousParts = datePartsList.filter((dateParts) => dateParts.isOrderAmbiguous);
+    const [dayFirst, monthFirst] = [false, true].map((isMonthFirst) =>
+        findMainMonth(ambiguousParts.flatMap((parts) => resolveDate(parts, { monthKey, isMonthFirst }).date ?? [])),
+    );
+    return (
+        monthFirst.dateCount > dayFirst.dateCount &&
+        (ambiguousParts.some((dateParts) => dateParts.month > 12) ||
+            monthFirst.dateCount >= MIN_MONTH_FIRST_DATE_COUNT ||
+            (monthFirst.dateCount > 1 && monthFirst.monthKey === monthKey))
+    );
+}
+
+/**
+ * Adds `monthOffset` to the day numbers of a date axis that crosses a month's end (26 … 31, 1 … 25). The month with
+ * most days has offset 0. `axis` holds date parts, and `null` where a position has no date.
+ */
+export function addMonthOffsets(axis) {
+    const runLengths = [0];
+    let previousDay = 0;
+    const runIndexes = axis.map((dateParts) => {
+        if (dateParts?.month === null) {
+            if (previousDay - dateParts.day >= MIN_ROLLOVER_DAYS) {
+                runLengths.push(0);
+            }
+            previousDay = dateParts.day;
+            runLengths[runLengths.length - 1] += 1;
+        }
+        return runLengths.length - 1;
+    });
+    const mainRunIndex = runLengths.indexOf(Math.max(...runLengths));
+    return axis.map((dateParts, index) =>
+        dateParts?.month === null ? { ...dateParts, monthOffset: runIndexes[index] - mainRunIndex } : dateParts,
+    );
+}
+
+/** Returns the month that `title` names, or `null` when it names none or several. `monthKey` supplies the year. */
+export function findTitleMonth(title, monthKey) {
+    const words = listWords(title);
+    const months = [...new Set(words.map(parseMonthName).filter(Boolean))];
+    if (months.length !== 1) {
+        return null;
+    }
+    const year = words.find((word) => /^20\d\d$/.test(word)) ?? getNearestYear(months[0], monthKey);
+    return formatMonthKey(year, months[0]);
+}
