@@ -26,7 +26,7 @@ service cloud.firestore {
             return data.keys().hasAll(keys) && data.keys().hasOnly(keys);
         }
 
-        // A pattern counts code points, as the app's schemas do. size() would count an emoji twice.
+        // A pattern counts code points, as the app's schemas do.
         function isText(value, minLength, maxLength) {
             return value is string && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
         }

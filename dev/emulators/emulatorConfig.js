@@ -37,4 +37,8 @@ function copyFunctionsSettings() {
     copyToFunctionsDirectory('functions.secrets', '.secret.local');
 }
 
-module.exports = { copyFunctionsSettings, writeEmulatorConfig };
+function getEmulatorLogPath(offset) {
+    return path.join(ROOT_DIRECTORY, `emulators-${offset}.log`);
+}
+
+module.exports = { copyFunctionsSettings, getEmulatorLogPath, writeEmulatorConfig };

@@ -8,7 +8,7 @@ const readline = require('node:readline');
 const { getPorts } = require('../ports');
 const { ROOT_DIRECTORY, SetupError, buildToolEnvironment } = require('../scripts/processes');
 const { LOOPBACK_HOST, PROJECT_ID } = require('./constants');
-const { copyFunctionsSettings, writeEmulatorConfig } = require('./emulatorConfig');
+const { copyFunctionsSettings, getEmulatorLogPath, writeEmulatorConfig } = require('./emulatorConfig');
 const { startSmtpSink } = require('./smtpSink');
 
 const READY_PATTERN = /All emulators ready/;
@@ -73,7 +73,7 @@ async function stopFirebaseCli(cliProcess) {
  */
 async function runWithEmulators({ offset, host = LOOPBACK_HOST, signal }, task) {
     const ports = getPorts(offset);
-    const logPath = path.join(ROOT_DIRECTORY, `emulators-${offset}.log`);
+    const logPath = getEmulatorLogPath(offset);
     console.log(`Starting the Firebase emulators (log: ${path.basename(logPath)})`);
 
     copyFunctionsSettings();
