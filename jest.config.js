@@ -45,7 +45,10 @@ module.exports = {
     testTimeout: 60_000,
     projects: [
         createNodeProject('domain', ['<rootDir>/src/domain/**/*.test.js']),
-        createNodeProject('data', ['<rootDir>/src/{config,export,i18n,storage,store,sync,theme}/**/*.test.js']),
+        createNodeProject('data', [
+            '<rootDir>/src/{config,export,i18n,storage,store,sync,theme}/**/*.test.js',
+            '<rootDir>/dev/seed/**/*.test.js',
+        ]),
         createNativeProject('ios'),
         createNativeProject('android'),
         createNodeProject('backend', ['<rootDir>/**/*.emulator.test.js'], {
