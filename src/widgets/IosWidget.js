@@ -25,7 +25,7 @@ export default function IosWidget({ content, palettes }, environment) {
 
     // WidgetKit's placeholder has no props.
     if (!content) {
-        return <Image systemName="circle.lefthalf.filled" modifiers={[containerBackground('clear', 'widget')]} />;
+        return <Image systemName="circle.lefthalf.filled" modifiers={[containerBackground('#00000000', 'widget')]} />;
     }
 
     const SYMBOL_NAMES = { day: 'sun.max', night: 'moon', dayWork: 'cross.case' };
@@ -73,7 +73,7 @@ export default function IosWidget({ content, palettes }, environment) {
             foregroundStyle(chipColors.foreground),
             padding({ horizontal: 8 }),
             frame({ height: 22 }),
-            background(isTinted ? 'clear' : chipColors.background),
+            background(isTinted ? '#00000000' : chipColors.background),
             cornerRadius(7),
         ]);
     }
@@ -124,7 +124,7 @@ export default function IosWidget({ content, palettes }, environment) {
     function renderMessage({ message }) {
         const markModifiers = [
             frame({ width: 36, height: 36 }),
-            background(isTinted ? 'clear' : colors.inverseSurface),
+            background(isTinted ? '#00000000' : colors.inverseSurface),
             cornerRadius(10),
         ];
         return renderColumn([
