@@ -29,11 +29,12 @@ function createNodeProject(displayName, testMatch, overrides) {
 }
 
 function createNativeProject(platform) {
+    const otherPlatform = platform === 'ios' ? 'android' : 'ios';
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/src/{components,context,hooks,navigation,screens,services,widgets}/**/*.test.js'],
-        testPathIgnorePatterns: [EMULATOR_TEST_PATTERN],
+        testPathIgnorePatterns: [EMULATOR_TEST_PATTERN, `\\.${otherPlatform}\\.test\\.js$`],
         resolver: 'react-native-worklets/jest/resolver.js',
         transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`],
@@ -46,7 +47,7 @@ module.exports = {
     projects: [
         createNodeProject('domain', ['<rootDir>/src/domain/**/*.test.js']),
         createNodeProject('data', [
-            '<rootDir>/src/{config,export,i18n,storage,store,sync,theme}/**/*.test.js',
+            '<rootDir>/src/{background,config,export,i18n,storage,store,sync,theme}/**/*.test.js',
             '<rootDir>/dev/seed/**/*.test.js',
         ]),
         createNativeProject('ios'),

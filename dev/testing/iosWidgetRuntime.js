@@ -1,0 +1,35 @@
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import vm from 'node:vm';
+
+const PROJECT_ROOT = path.join(__dirname, '../..');
+
+/** Builds the JavaScript that Xcode embeds in the widget extension, once per version of the two packages in it. */
+function readRuntimeBundle() {
+    const versions = [require('expo-widgets/package.json').version, require('@expo/ui/package.json').version];
+    const bundlePath = path.join(PROJECT_ROOT, '.cache', `expo-widgets-${versions.join('-')}.bundle`);
+    if (!fs.existsSync(bundlePath)) {
+        const { JEST_WORKER_ID, NODE_ENV, ...env } = process.env;
+        const scriptPath = path.join(PROJECT_ROOT, 'node_modules/expo-widgets/scripts/build-bundle.mjs');
+        fs.mkdirSync(path.dirname(bundlePath), { recursive: true });
+        execFileSync(process.execPath, [scriptPath, PROJECT_ROOT, '--bundle-output', bundlePath], {
+            env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+            stdio: 'pipe',
+        });
+    }
+    return fs.readFileSync(bundlePath, 'utf8');
+}
+
+/** Evaluates `layoutSource` as the extension does, in a context of its own. Returns `(props, environment) => tree`. */
+export function loadIosWidgetLayout(layoutSource) {
+    const context = vm.createContext({});
+    vm.runInContext(readRuntimeBundle(), context);
+    context.__expoWidgetLayout = vm.runInContext(`(${layoutSource})`, context);
+    return context.__expoWidgetRender;
+}
+
+export function listIosWidgetNodes(node) {
+    const children = [node.props.children ?? []].flat(Infinity);
+    return [node, ...children.flatMap(listIosWidgetNodes)];
+}
