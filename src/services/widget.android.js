@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
+import { DEVICE_KEYS } from '../storage/keys';
 import AndroidWidget from '../widgets/AndroidWidget';
 import { DARK_WIDGET_COLORS, LIGHT_WIDGET_COLORS } from '../widgets/widgetColors';
 import { getWidgetContent } from '../widgets/widgetContent';
@@ -8,7 +9,6 @@ import { buildSignedOutSnapshot } from '../widgets/widgetSnapshot';
 
 /** Must equal the widgets' names in app.json. */
 const WIDGET_NAMES = ['ShiftWidgetSmall', 'ShiftWidgetMedium'];
-const SNAPSHOT_KEY = 'widgetSnapshot';
 
 function renderSnapshot(snapshot, { width, height }) {
     const props = { content: getWidgetContent(snapshot, new Date()), width, height };
@@ -20,7 +20,7 @@ function renderSnapshot(snapshot, { width, height }) {
 
 /** Runs headless when a widget is added or resized, and every 30 minutes, so it recomputes from the stored shifts. */
 async function handleWidgetTask({ widgetInfo, renderWidget }) {
-    const storedSnapshot = await AsyncStorage.getItem(SNAPSHOT_KEY);
+    const storedSnapshot = await AsyncStorage.getItem(DEVICE_KEYS.widgetSnapshot);
     const snapshot = storedSnapshot ? JSON.parse(storedSnapshot) : buildSignedOutSnapshot();
     renderWidget(renderSnapshot(snapshot, widgetInfo));
 }
@@ -30,7 +30,7 @@ export function createWidget() {
     registerWidgetTaskHandler(handleWidgetTask);
     return {
         async update(snapshot) {
-            await AsyncStorage.setItem(SNAPSHOT_KEY, JSON.stringify(snapshot));
+            await AsyncStorage.setItem(DEVICE_KEYS.widgetSnapshot, JSON.stringify(snapshot));
             for (const widgetName of WIDGET_NAMES) {
                 await requestWidgetUpdate({
                     widgetName,

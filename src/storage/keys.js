@@ -6,6 +6,7 @@ export const DEVICE_KEYS = {
     installationId: 'device/installationId',
     language: 'device/language',
     user: 'device/user',
+    widgetSnapshot: 'device/widgetSnapshot',
 };
 
 export function buildKey(...segments) {

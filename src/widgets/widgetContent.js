@@ -3,6 +3,13 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { addDaysToDate, listDatesInRange, toDateKey, toLocalDate } from '../domain/dates';
 import { getShiftInterval, getWidgetState } from '../domain/shifts';
 
+/** Only yesterday's shifts, today's and the first later one can be shown. This keeps a timeline fast to build. */
+function selectCandidateShifts(shifts, today) {
+    const yesterday = addDaysToDate(today, -1);
+    const currentShifts = shifts.filter(({ date }) => date === yesterday || date === today);
+    return [...currentShifts, ...shifts.filter(({ date }) => date > today).slice(0, 1)];
+}
+
 /**
  * Returns what both layouts draw at `now`: `{ message }`, or the columns `{ today, next }`, each of which has a
  * `heading` and either a `card` or an `emptyText`. It holds no `null`, which iOS cannot store in the app group.
@@ -15,7 +22,7 @@ export function getWidgetContent(snapshot, now) {
     if (toDateKey(now) > endDate) {
         return { isRightToLeft, message: labels.expired, accessibilityLabel: labels.expired };
     }
-    const { todayShift, nextShift } = getWidgetState(shifts, now);
+    const { todayShift, nextShift } = getWidgetState(selectCandidateShifts(shifts, toDateKey(now)), now);
     const today = todayShift
         ? { heading: labels.today, card: todayShift.card }
         : { heading: labels.today, emptyText: labels.offToday };

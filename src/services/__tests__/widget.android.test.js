@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 
 import appJson from '../../../app.json';
 import {
@@ -11,13 +11,11 @@ import {
 import { toLocalDate } from '../../domain/dates';
 import { createWidget } from '../widget';
 
-const mockNativeModule = { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() };
 // Only the native module is replaced, so the library's own tree builder and task registration run.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
-    get AndroidWidget() {
-        return mockNativeModule;
-    },
-}));
+jest.mock('react-native-android-widget', () => {
+    require('react-native').NativeModules.AndroidWidget = { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() };
+    return jest.requireActual('react-native-android-widget');
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -39,7 +37,7 @@ function listTexts(nodes) {
 }
 
 function listDrawnNodes(size, colorScheme = 'light') {
-    const [trees] = mockNativeModule.drawWidgetById.mock.calls.findLast(
+    const [trees] = NativeModules.AndroidWidget.drawWidgetById.mock.calls.findLast(
         ([, , widgetId]) => widgetId === WIDGET_INFOS[size].widgetId,
     );
     return listNodes(trees[colorScheme]);
@@ -54,8 +52,8 @@ async function updateWidget(state, language) {
 beforeEach(async () => {
     jest.useFakeTimers({ now: WIDGET_NOW });
     await AsyncStorage.clear();
-    mockNativeModule.drawWidgetById.mockClear();
-    mockNativeModule.getWidgetInfo.mockImplementation(async (name) =>
+    NativeModules.AndroidWidget.drawWidgetById.mockClear();
+    NativeModules.AndroidWidget.getWidgetInfo.mockImplementation(async (name) =>
         Object.values(WIDGET_INFOS).filter(({ widgetName }) => widgetName === name),
     );
     jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((_, getTask) => {
@@ -71,7 +69,7 @@ test('draws every widget that app.json declares', async () => {
 
     await updateWidget('onDuty');
 
-    const drawnNames = mockNativeModule.drawWidgetById.mock.calls.map(([, widgetName]) => widgetName);
+    const drawnNames = NativeModules.AndroidWidget.drawWidgetById.mock.calls.map(([, widgetName]) => widgetName);
     expect(drawnNames).toEqual(pluginOptions.widgets.map(({ name }) => name));
 });
 

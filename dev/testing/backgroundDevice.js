@@ -1,0 +1,39 @@
+import { startBackgroundSync } from '../../src/background/backgroundSync';
+import { toLocalDate } from '../../src/domain/dates';
+import { createFakeNotifications } from '../standIns/notifications';
+import { createFakePushService } from '../standIns/push';
+import { createFakeWidget } from '../standIns/widget';
+import { advanceTime, startDevice } from './testDevice';
+
+/** Starts a device whose background sync writes to stand-ins. `options` may replace them, and `startDevice`'s. */
+export async function startBackgroundDevice(backend, options = {}) {
+    const {
+        notifications = createFakeNotifications(),
+        push = createFakePushService(),
+        widget = createFakeWidget(),
+        ...deviceOptions
+    } = options;
+    const device = { ...(await startDevice(backend, deviceOptions)), notifications, push, widget };
+    const stopBackgroundSync = startBackgroundSync({ session: device.session, services: device });
+    await advanceTime();
+    return {
+        ...device,
+        stopBackgroundSync,
+        async saveRecord(collection, record) {
+            await device.saveRecord(collection, record);
+            await advanceTime();
+        },
+        async resume() {
+            device.appState.resume();
+            await advanceTime();
+        },
+        async signOut() {
+            await device.session.signOut();
+            await advanceTime();
+        },
+    };
+}
+
+export function advanceTimeTo(date, time) {
+    return advanceTime(toLocalDate(date, time) - Date.now());
+}
