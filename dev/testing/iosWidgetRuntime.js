@@ -3,18 +3,17 @@ import fs from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
-const PROJECT_ROOT = path.join(__dirname, '../..');
+import { EXPO_ENV, PROJECT_ROOT } from '../build/runExpo';
 
 /** Builds the JavaScript that Xcode embeds in the widget extension, once per version of the two packages in it. */
 function readRuntimeBundle() {
     const versions = [require('expo-widgets/package.json').version, require('@expo/ui/package.json').version];
     const bundlePath = path.join(PROJECT_ROOT, '.cache', `expo-widgets-${versions.join('-')}.bundle`);
     if (!fs.existsSync(bundlePath)) {
-        const { JEST_WORKER_ID, NODE_ENV, ...env } = process.env;
         const scriptPath = path.join(PROJECT_ROOT, 'node_modules/expo-widgets/scripts/build-bundle.mjs');
         fs.mkdirSync(path.dirname(bundlePath), { recursive: true });
         execFileSync(process.execPath, [scriptPath, PROJECT_ROOT, '--bundle-output', bundlePath], {
-            env: { ...env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+            env: EXPO_ENV,
             stdio: 'pipe',
         });
     }

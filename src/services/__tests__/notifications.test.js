@@ -6,8 +6,8 @@ import { createNotifications } from '../notifications';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-    AndroidImportance: jest.requireActual('expo-notifications').AndroidImportance,
-    SchedulableTriggerInputTypes: jest.requireActual('expo-notifications').SchedulableTriggerInputTypes,
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
     addNotificationResponseReceivedListener: jest.fn(),
     cancelAllScheduledNotificationsAsync: jest.fn(),
     cancelScheduledNotificationAsync: jest.fn(),
