@@ -39,20 +39,22 @@ async function isPortBusy(port) {
 }
 
 async function listBusyPorts(ports) {
-    const messages = [];
-    for (const [name, port] of Object.entries(ports)) {
+    const busyPorts = [];
+    for (const port of Object.values(ports)) {
         if (await isPortBusy(port)) {
-            messages.push(
-                `Port ${port} (${name}) is in use. Stop the process that uses it, or set WARDIYA_PORT_OFFSET.`,
-            );
+            busyPorts.push(port);
         }
     }
-    return messages;
+    return busyPorts;
 }
 
-/** Throws one line for each missing tool and for each of `ports` that is in use. */
+/** Throws one line for each missing tool, and one if any of `ports` is in use. */
 async function checkPrerequisites(ports) {
-    const messages = [...listMissingEmulatorTools(), ...(await listBusyPorts(ports))];
+    const messages = listMissingEmulatorTools();
+    const busyPorts = await listBusyPorts(ports);
+    if (busyPorts.length > 0) {
+        messages.push(`Port in use: ${busyPorts.join(', ')}. Stop the other process, or set WARDIYA_PORT_OFFSET.`);
+    }
     if (messages.length > 0) {
         throw new SetupError(messages.join('\n'));
     }
