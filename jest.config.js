@@ -1,7 +1,7 @@
 // Workers inherit the time zone from this process.
 process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Africa/Cairo';
 
-const ES_MODULE_PACKAGES = ['p-limit', 'yocto-queue', 'p-timeout'];
+const ES_MODULE_PACKAGES = ['expo/virtual', 'p-limit', 'yocto-queue', 'p-timeout'];
 const REACT_NATIVE_PACKAGES = [
     'react-native',
     '@react-native',

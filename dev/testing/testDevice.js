@@ -1,11 +1,12 @@
 // Helpers for tests of the data layer, which run the real session, store, storage and sync without React.
+import { toLocalDate } from '../../src/domain/dates';
 import { selectAllRecords } from '../../src/store/selectors';
 import { createSession } from '../../src/store/session';
 import { createFakeAppState } from '../standIns/appState';
 import { createMemoryBackend } from '../standIns/memoryBackend';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { createFakeNetwork } from '../standIns/network';
-import { buildProfile, TEST_USER_ID } from './factories';
+import { buildProfile, TEST_DATE, TEST_USER_ID } from './factories';
 
 export const TEST_PASSWORD = 'correct-password';
 
@@ -13,6 +14,12 @@ let nextUuid = 1;
 
 export function createTestUuid() {
     return `00000000-0000-4000-8000-${String(nextUuid++).padStart(12, '0')}`;
+}
+
+/** Gives each test of the calling file a fake clock, set to noon on `TEST_DATE`. */
+export function installFakeClock() {
+    beforeEach(() => jest.useFakeTimers({ now: toLocalDate(TEST_DATE) }));
+    afterEach(() => jest.useRealTimers());
 }
 
 /** Resolves when every microtask has run. Needs fake timers, which it advances by `durationMs`. */
@@ -72,4 +79,15 @@ export async function restartDevice(backend, device, options) {
 export async function setOnline(device, isOnline) {
     device.network.setOnline(isOnline);
     await advanceTime();
+}
+
+/** Saves `record`, then lets the push and the other devices' pulls finish. */
+export async function saveAndSync(device, collection, record) {
+    const savedRecord = await device.saveRecord(collection, record);
+    await advanceTime();
+    return savedRecord;
+}
+
+export function listUserKeys({ storage }, userId = TEST_USER_ID) {
+    return Object.keys(storage.getItems()).filter((key) => key.startsWith(`${userId}/`));
 }

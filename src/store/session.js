@@ -132,18 +132,21 @@ export function createSession(services) {
         store.setState({ language });
     }
 
+    async function endSession(removeData) {
+        await closeAccount(removeData);
+        await auth.signOut();
+        // A callback that Auth made before the sign-out may still be queued, and must not open the account again.
+        authUser = null;
+    }
+
     function signOut() {
-        return enqueue(async () => {
-            await closeAccount(removeSyncedData);
-            await auth.signOut();
-        });
+        return enqueue(() => endSession(removeSyncedData));
     }
 
     /** Auth may have ended the session, or begun another user's, while the server was deleting `userId`. */
     async function removeDeletedAccount(userId) {
         if (store.getState().user?.id === userId) {
-            await closeAccount(removeAllUserData);
-            await auth.signOut();
+            await endSession(removeAllUserData);
         } else {
             await removeAllUserData(storage, userId);
         }

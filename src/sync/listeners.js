@@ -1,5 +1,7 @@
 import { createBackoff } from './backoff';
 
+const EXPECTED_ERROR_CODES = ['offline', 'storageFailed', 'syncRefused', 'unauthenticated'];
+
 /** A Firestore listener ends at its first error. This registry subscribes again with backoff. */
 export function createListenerRegistry() {
     const listeners = new Set();
@@ -28,6 +30,9 @@ export function createListenerRegistry() {
                     disconnect();
                     backoff.schedule();
                     handleError?.(error);
+                    if (!EXPECTED_ERROR_CODES.includes(error.code)) {
+                        console.warn('A database listener failed', error.cause ?? error);
+                    }
                 }
             };
             const processSnapshot = async (snapshot) => {
@@ -50,7 +55,7 @@ export function createListenerRegistry() {
             listeners.delete(listener);
         }
 
-        const listener = { connect, stop };
+        const listener = { connect, stop, hasFailed: () => connection === null };
         listeners.add(listener);
         connect();
         return stop;
@@ -58,6 +63,7 @@ export function createListenerRegistry() {
 
     return {
         listen,
+        hasFailed: () => [...listeners].some((listener) => listener.hasFailed()),
         restartFailed: () => listeners.forEach((listener) => listener.connect()),
         stopAll: () => listeners.forEach((listener) => listener.stop()),
     };

@@ -6,7 +6,8 @@ import { isActiveShift } from '../domain/shifts';
 import { createBackoff } from './backoff';
 import { isLocalRecordNewer, parseRemoteRecord } from './merge';
 
-export const PUSH_CONCURRENCY = 8;
+// The SDK overlaps the transactions' reads but sends their commits one at a time, so more would only wait.
+export const PUSH_CONCURRENCY = 4;
 export const PUSH_TIMEOUT_MS = 15_000;
 
 /** Returns the fields that colleagues may read, or `null` if `shift` has no shared copy. */

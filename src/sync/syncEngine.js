@@ -21,7 +21,8 @@ export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
 
     function publishStatus() {
         const isOffline = !network.isOnline() || pullStatus === 'unresponsive' || isPushUnresponsive;
-        const isSynced = !isOffline && pullStatus === 'connected' && store.getState().pendingCount === 0;
+        const isPulling = pullStatus === 'connected' && !listeners.hasFailed();
+        const isSynced = !isOffline && isPulling && store.getState().pendingCount === 0;
         store.setState({ isOffline, ...(isSynced && { lastSyncedAt: getNow() }) });
     }
 
@@ -65,7 +66,11 @@ export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
         }
         if (network.isOnline()) {
             if (pullStatus === 'unresponsive') {
-                waitForConnection();
+                // The offline banner stays until the server answers. The profile check shows its progress instead.
+                if (!store.getState().profile) {
+                    waitForConnection();
+                }
+                // The SDK does not observe React Native's network, and would back off for up to a minute.
                 database.reconnect();
             }
             listeners.restartFailed();
@@ -74,12 +79,8 @@ export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
         publishStatus();
     }
 
-    function handleNetworkChange(isOnline) {
-        if (isOnline) {
-            // The SDK does not observe React Native's network, and would back off for up to a minute.
-            waitForConnection();
-            database.reconnect();
-        }
+    function handleNetworkChange() {
+        pullStatus = 'unresponsive';
         retry();
     }
 

@@ -13,15 +13,19 @@ const ERROR_CODES = {
     'functions/resource-exhausted': 'tooManyRequests',
 };
 
-export function createFunctions(functions, network) {
-    function convertError(error) {
-        if (error.details?.code) {
-            return new AppError(error.details.code, error.details, { cause: error });
-        }
-        // The SDK reports a lost connection as functions/internal, like a crash of the function.
-        return network.isOnline() ? toAppError(error, ERROR_CODES) : new AppError('offline', {}, { cause: error });
-    }
+/** The SDK reports a failed `fetch` as functions/internal, like a crash, but with HTTP status 0 in the message. */
+function isConnectionError(error) {
+    return error.code === 'functions/internal' && error.message.endsWith('[0]');
+}
 
+function convertError(error) {
+    if (error.details?.code) {
+        return new AppError(error.details.code, error.details, { cause: error });
+    }
+    return isConnectionError(error) ? new AppError('offline', {}, { cause: error }) : toAppError(error, ERROR_CODES);
+}
+
+export function createFunctions(functions, network) {
     async function call(name, data = {}) {
         const callable = httpsCallable(functions, name, { timeout: TIMEOUTS_MS[name] ?? DEFAULT_TIMEOUT_MS });
         const result = await sendRequest(network, () => callable(data), convertError);
