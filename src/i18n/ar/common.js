@@ -22,7 +22,6 @@ export const common = {
     nextWeek: 'الأسبوع التالي',
     settings: 'الإعدادات',
     offline: 'لا يوجد اتصال — ستتم مزامنة التغييرات',
-    syncRefused: 'لم تتم المزامنة. السجل محفوظ على هذا الهاتف، وسنحاول مرة أخرى.',
     hours: '{{hours}} س',
     listSeparator: '، ',
     decrease: 'تقليل {{label}}',
@@ -37,6 +36,7 @@ export const common = {
     tabs: { Calendar: 'التقويم', Attendance: 'الحضور', Stats: 'الإحصاءات', Vacation: 'الإجازات' },
     shiftTypes: { day: 'نهار', night: 'ليل', dayWork: 'عمل يومي', vacation: 'إجازة' },
     chips: { day: 'نهار', night: 'ليل', dayWork: 'عمل', vacation: 'إجازة' },
+    shiftReference: 'وردية {{type}} يوم {{date}}، {{times}}',
     slots: { morning: 'الصباح', evening: 'المساء' },
     reminderLeads: { off: 'بدون', 30: '30 د', 60: 'ساعة', 120: 'ساعتان', 720: '12 س' },
     discard: {

@@ -22,7 +22,6 @@ export const common = {
     nextWeek: 'Next week',
     settings: 'Settings',
     offline: 'Offline — changes will sync',
-    syncRefused: 'Not synced. It is safe on this phone, and we will try again.',
     hours: '{{hours}} h',
     listSeparator: ', ',
     decrease: 'Decrease {{label}}',
@@ -33,6 +32,7 @@ export const common = {
     tabs: { Calendar: 'Calendar', Attendance: 'Attendance', Stats: 'Stats', Vacation: 'Vacation' },
     shiftTypes: { day: 'Day', night: 'Night', dayWork: 'Day work', vacation: 'Vacation' },
     chips: { day: 'D', night: 'N', dayWork: 'DW', vacation: 'V' },
+    shiftReference: '{{type}} shift on {{date}}, {{times}}',
     slots: { morning: 'Morning', evening: 'Evening' },
     reminderLeads: { off: 'Off', 30: '30 min', 60: '1 h', 120: '2 h', 720: '12 h' },
     discard: {

@@ -1,0 +1,5 @@
+import { createBox } from '@shopify/restyle';
+
+const Box = createBox();
+
+export default Box;

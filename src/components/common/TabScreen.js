@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTheme } from '@shopify/restyle';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { useUserState } from '../../hooks/useUserStore';
+import { t } from '../../i18n';
+import Avatar from './Avatar';
+import Box from './Box';
+import OfflineBanner from './OfflineBanner';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** The frame of a tab. With `isScrollable={false}` the children bring their own list and `useTabBarInset` padding. */
+export default function TabScreen({ title, actions, isScrollable = true, children }) {
+    const navigation = useNavigation();
+    const { spacing } = useTheme();
+    const insets = useSafeAreaInsets();
+    const tabBarInset = useTabBarInset();
+    const displayName = useUserState((state) => state.profile.displayName);
+
+    return (
+        <Box flex={1} backgroundColor="background" style={{ paddingTop: insets.top }}>
+            <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="l" paddingVertical="s">
+                <Text
+                    variant="display"
+                    role="heading"
+                    flex={1}
+                    paddingStart="xs"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                >
+                    {title}
+                </Text>
+                {actions}
+                <Touchable label={t('common.settings')} onPress={() => navigation.navigate('Settings')}>
+                    <Avatar name={displayName} />
+                </Touchable>
+            </Box>
+            <OfflineBanner />
+            {isScrollable ? (
+                <ScrollView
+                    contentContainerStyle={{ gap: spacing.m, paddingHorizontal: spacing.l, paddingBottom: tabBarInset }}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                children
+            )}
+        </Box>
+    );
+}

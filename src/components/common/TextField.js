@@ -1,0 +1,91 @@
+import { useTheme } from '@shopify/restyle';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+
+import { isRightToLeft } from '../../i18n';
+import { isolateLeftToRight } from '../../i18n/format';
+import Box from './Box';
+import FieldError from './FieldError';
+import Text from './Text';
+
+/**
+ * A labelled input. `characterLimit` shows a counter and does not truncate, so pasted text is never lost.
+ * `isInset` suits a field inside a card. `isLeftToRight` keeps an address or a password in reading order.
+ */
+export default function TextField({
+    label,
+    error,
+    hint,
+    characterLimit,
+    isInset = false,
+    isLeftToRight = false,
+    trailing,
+    onBlur,
+    ...inputProps
+}) {
+    const { colors, colorScheme, spacing, textVariants } = useTheme();
+    const [isFocused, setIsFocused] = useState(false);
+    const isInputRightToLeft = isRightToLeft() && !isLeftToRight;
+    const inputStyle = {
+        flex: 1,
+        minWidth: 0,
+        minHeight: inputProps.multiline ? 88 : 50,
+        paddingHorizontal: spacing.l,
+        paddingVertical: spacing.m,
+        fontFamily: textVariants.defaults.fontFamily,
+        fontSize: textVariants.defaults.fontSize,
+        color: colors.textPrimary,
+        textAlign: isInputRightToLeft ? 'right' : 'left',
+        textAlignVertical: inputProps.multiline ? 'top' : 'center',
+        // The container's border is the focus indicator.
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    };
+
+    function handleBlur(event) {
+        setIsFocused(false);
+        onBlur?.(event);
+    }
+
+    return (
+        <Box gap="s">
+            <Box flexDirection="row" justifyContent="space-between" paddingHorizontal={isInset ? 'none' : 'xs'}>
+                <Text variant="label" flexShrink={1}>
+                    {label}
+                </Text>
+                {characterLimit !== undefined && (
+                    <Text
+                        variant="caption"
+                        isTabular
+                        color={inputProps.value.length > characterLimit ? 'danger' : 'textSecondary'}
+                    >
+                        {isolateLeftToRight(`${inputProps.value.length}/${characterLimit}`)}
+                    </Text>
+                )}
+            </Box>
+            <Box
+                flexDirection="row"
+                alignItems="center"
+                borderRadius="control"
+                borderWidth={1}
+                borderColor={error ? 'danger' : isFocused ? 'primary' : 'border'}
+                backgroundColor={isInset ? 'background' : 'surface'}
+            >
+                <TextInput
+                    aria-label={label}
+                    maxFontSizeMultiplier={2}
+                    keyboardAppearance={colorScheme}
+                    placeholderTextColor={colors.textSecondary}
+                    cursorColor={colors.primary}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={handleBlur}
+                    style={inputStyle}
+                    {...inputProps}
+                />
+                {trailing}
+            </Box>
+            {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
+            <FieldError message={error} />
+        </Box>
+    );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import Toast from '../components/common/Toast';
+import { formatError } from '../i18n/format';
+import { ToastContext } from './contexts';
+
+const TOAST_DURATION_MS = 3500;
+const LONG_TOAST_DURATION_MS = 8000;
+
+export default function ToastProvider({ children }) {
+    const [activeToast, setActiveToast] = useState(null);
+
+    const toast = useMemo(
+        () => ({
+            show: (message, { undo } = {}) => setActiveToast({ message, undo, isError: false }),
+            showError: (error) => setActiveToast({ message: formatError(error), isError: true }),
+        }),
+        [],
+    );
+
+    useEffect(() => {
+        if (!activeToast) {
+            return undefined;
+        }
+        const durationMs = activeToast.undo || activeToast.isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+        const timer = setTimeout(() => setActiveToast(null), durationMs);
+        return () => clearTimeout(timer);
+    }, [activeToast]);
+
+    function handleUndoPress() {
+        setActiveToast(null);
+        activeToast.undo().catch(toast.showError);
+    }
+
+    return (
+        <ToastContext value={toast}>
+            {children}
+            {activeToast && (
+                <Toast
+                    key={activeToast.message}
+                    message={activeToast.message}
+                    isError={activeToast.isError}
+                    onUndoPress={activeToast.undo && handleUndoPress}
+                />
+            )}
+        </ToastContext>
+    );
+}

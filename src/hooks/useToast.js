@@ -1,0 +1,8 @@
+import { useContext } from 'react';
+
+import { ToastContext } from '../context/contexts';
+
+/** Returns `{ show(message, { undo }), showError(error) }`. */
+export function useToast() {
+    return useContext(ToastContext);
+}
