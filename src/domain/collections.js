@@ -23,3 +23,16 @@ export function isDeepEqual(a, b) {
     const keys = Object.keys(a);
     return keys.length === Object.keys(b).length && keys.every((key) => isDeepEqual(a[key], b[key]));
 }
+
+/** Returns a `Map` from each key to its items, in input order. Hermes has no `Map.groupBy`. */
+export function groupBy(items, getKey) {
+    const itemsByKey = new Map();
+    for (const item of items) {
+        const key = getKey(item);
+        if (!itemsByKey.has(key)) {
+            itemsByKey.set(key, []);
+        }
+        itemsByKey.get(key).push(item);
+    }
+    return itemsByKey;
+}

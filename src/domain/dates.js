@@ -7,6 +7,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { groupBy } from './collections';
+
 export const DAYS_PER_WEEK = 7;
 export const FIRST_DAYS_OF_WEEK = ['saturday', 'sunday', 'monday'];
 
@@ -97,11 +99,6 @@ export function getMonthWeeks(monthKey, firstDayOfWeek) {
     );
 }
 
-/** Returns a `Map` from each record's `date` to the records of that date, in input order. */
 export function groupByDate(records) {
-    const recordsByDate = new Map();
-    for (const record of records) {
-        recordsByDate.set(record.date, [...(recordsByDate.get(record.date) ?? []), record]);
-    }
-    return recordsByDate;
+    return groupBy(records, (record) => record.date);
 }

@@ -1,6 +1,7 @@
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
+import { sortByKey } from './collections';
 import { addDaysToDate, toDateKey, toLocalDate } from './dates';
 
 export const SHIFT_TYPES = ['day', 'night', 'dayWork'];
@@ -49,8 +50,7 @@ export function isShiftInProgress(shift, now) {
 }
 
 export function sortShifts(shifts) {
-    const getSortKey = (shift) => `${shift.date} ${shift.start}`;
-    return [...shifts].sort((a, b) => Number(getSortKey(a) > getSortKey(b)) - Number(getSortKey(a) < getSortKey(b)));
+    return sortByKey(shifts, (shift) => `${shift.date} ${shift.start}`);
 }
 
 /** Intervals are half-open, so a shift may start at the minute that another ends. Cancelled shifts overlap nothing. */

@@ -10,6 +10,13 @@ export function selectRecordsInRange(monthIndex, range) {
     return records;
 }
 
+export function selectRecordsFrom(monthIndex, startDate) {
+    return Object.keys(monthIndex)
+        .filter((monthKey) => monthKey >= getMonthKey(startDate))
+        .sort()
+        .flatMap((monthKey) => monthIndex[monthKey].filter((record) => record.date >= startDate));
+}
+
 export function selectAllRecords(monthIndex) {
     return Object.keys(monthIndex)
         .sort()
