@@ -6,7 +6,7 @@ const TEST_FILES = ['**/__tests__/**'];
 
 const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'Only tests import dev/.' };
 const DEVICE_IMPORTS = {
-    regex: '^(@?firebase|expo$|expo-(?!font|status-bar)|@react-native-(async-storage|community)/)',
+    regex: '^(@?firebase|expo-(?!font|status-bar)|@react-native-(async-storage|community)/)',
     message: 'Only src/services/ imports firebase or a device API.',
 };
 const BARREL_IMPORTS = {

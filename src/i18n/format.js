@@ -97,8 +97,19 @@ export function joinList(items) {
     return items.filter(Boolean).join(t('common.listSeparator'));
 }
 
+export function formatShiftReference(shift) {
+    const values = { type: formatShiftType(shift.type), date: formatDate(shift.date), times: formatTimeRange(shift) };
+    return t('common.shiftReference', values);
+}
+
 /** Maps any thrown value to a sentence for the user. An AppError's code is a key under `errors`. */
 export function formatError(error) {
-    const isKnownError = error instanceof AppError && hasTranslation(`errors.${error.code}`, error.details);
-    return isKnownError ? t(`errors.${error.code}`, error.details) : t('errors.unexpected');
+    if (!(error instanceof AppError) || !hasTranslation(`errors.${error.code}`, error.details)) {
+        return t('errors.unexpected');
+    }
+    const { overlappingShift } = error.details;
+    return t(`errors.${error.code}`, {
+        ...error.details,
+        overlappingShift: overlappingShift && formatShiftReference(overlappingShift),
+    });
 }

@@ -3,7 +3,7 @@ export const errors = {
     offline: 'لا يوجد اتصال. تحقق من الشبكة وحاول مرة أخرى.',
     storageFailed: 'لم يتم الحفظ. أفرغ بعض المساحة على هاتفك وحاول مرة أخرى.',
     syncRefused: 'محفوظ على هاتفك، لكن الخادم لم يقبله.',
-    shiftOverlap: 'هذا يتعارض مع وردية أخرى من وردياتك.',
+    shiftOverlap: 'لم يتم الحفظ. تتعارض مع {{overlappingShift}}.',
     tooManyRequests: 'محاولات كثيرة. انتظر قليلًا ثم حاول مرة أخرى.',
     invalidArgument: 'راجع ما أدخلته وحاول مرة أخرى.',
     unauthenticated: 'انتهت جلستك. سجّل الدخول مرة أخرى.',

@@ -3,7 +3,7 @@ export const errors = {
     offline: 'No network. Check your connection and try again.',
     storageFailed: 'Not saved. Free some space on your phone and try again.',
     syncRefused: 'Saved on this phone, but the server did not accept it.',
-    shiftOverlap: 'That clashes with another of your shifts.',
+    shiftOverlap: 'Not saved. It clashes with your {{overlappingShift}}.',
     tooManyRequests: 'Too many tries. Wait a little, then try again.',
     invalidArgument: 'Check what you entered and try again.',
     unauthenticated: 'Your session has ended. Sign in again.',

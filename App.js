@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import ScreenErrorBoundary from './src/components/common/ScreenErrorBoundary';
+import AppThemeProvider from './src/context/AppThemeProvider';
+import ClockProvider from './src/context/ClockProvider';
+import { ServicesContext, SessionContext } from './src/context/contexts';
+import { useAppLanguage } from './src/hooks/useAppLanguage';
+import RootNavigator from './src/navigation/RootNavigator';
+import { createSession } from './src/store/session';
+import { FONT_ASSETS } from './src/theme/fonts';
+
+/** `services` holds one adapter per outside system. The splash screen stays up until the first screen can be drawn. */
+export default function App({ services }) {
+    const [session] = useState(() => createSession(services));
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    const isLanguageReady = useAppLanguage(session, services);
+
+    useEffect(() => {
+        session.start();
+        return () => {
+            session.stop();
+        };
+    }, [session]);
+
+    if (!isLanguageReady || !(areFontsLoaded || fontError)) {
+        return null;
+    }
+
+    return (
+        <ServicesContext value={services}>
+            <SessionContext value={session}>
+                <GestureHandlerRootView onLayout={() => services.splashScreen.hide()}>
+                    <SafeAreaProvider>
+                        <KeyboardProvider>
+                            <AppThemeProvider>
+                                <ClockProvider>
+                                    <ScreenErrorBoundary>
+                                        <RootNavigator />
+                                    </ScreenErrorBoundary>
+                                </ClockProvider>
+                            </AppThemeProvider>
+                        </KeyboardProvider>
+                    </SafeAreaProvider>
+                </GestureHandlerRootView>
+            </SessionContext>
+        </ServicesContext>
+    );
+}

@@ -1,0 +1,77 @@
+import { useTheme } from '@shopify/restyle';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { formatDate, formatShiftType, joinList } from '../../i18n/format';
+import ClockInTicks from './ClockInTicks';
+import DayNumber from './DayNumber';
+import GridChip from './GridChip';
+
+const styles = StyleSheet.create({
+    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 1, borderRadius: 10 },
+    cellWithoutNumber: { justifyContent: 'center' },
+    marks: { height: 11, flexDirection: 'row', alignItems: 'center' },
+    pressed: { opacity: 0.5 },
+});
+
+/** Returns the props that show a day's summary. They are primitives, so that an unchanged cell does not render again. */
+export function getDayCellProps({ shifts, isVacation, clockInCount, hasOverlap }) {
+    const chipTypes = [...shifts.map((shift) => shift.type), ...(isVacation ? ['vacation'] : [])].join(',');
+    return { chipTypes, clockInCount, warning: hasOverlap ? t('calendar.shiftsClash') : undefined };
+}
+
+/** `warning` draws a warning icon and is read aloud. `description` is only read aloud. */
+function DayCell({
+    date,
+    chipTypes = '',
+    clockInCount = 0,
+    warning,
+    description,
+    isToday = false,
+    isSelected,
+    hasNumber = true,
+    onPress,
+}) {
+    const { colors } = useTheme();
+    const label = joinList([
+        formatDate(date, 'long'),
+        isToday && t('common.today'),
+        ...(chipTypes ? chipTypes.split(',').map(formatShiftType) : []),
+        clockInCount > 0 && t('calendar.clockInCount', { count: clockInCount }),
+        warning,
+        description,
+    ]);
+    const selectedStyle = {
+        backgroundColor: colors.primaryContainer,
+        outlineColor: colors.primary,
+        outlineStyle: 'solid',
+        outlineWidth: 1.5,
+        outlineOffset: -1.5,
+    };
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => onPress(date)}
+            style={({ pressed }) => [
+                styles.cell,
+                !hasNumber && styles.cellWithoutNumber,
+                isSelected && selectedStyle,
+                pressed && styles.pressed,
+            ]}
+        >
+            {hasNumber && <DayNumber date={date} isToday={isToday} />}
+            {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} />}
+            <View style={styles.marks}>
+                {Boolean(warning) && <TriangleAlert size={11} strokeWidth={2.6} color={colors.danger} />}
+                {clockInCount > 0 && <ClockInTicks count={clockInCount} />}
+            </View>
+        </Pressable>
+    );
+}
+
+export default memo(DayCell);

@@ -1,0 +1,14 @@
+import { memo } from 'react';
+
+import { formatDate } from '../../i18n/format';
+import Text from '../common/Text';
+
+function WeekdayName({ date }) {
+    return (
+        <Text variant="label" textTransform="none" letterSpacing={0} textAlign="center" maxFontSizeMultiplier={1.1}>
+            {formatDate(date, 'weekday')}
+        </Text>
+    );
+}
+
+export default memo(WeekdayName);

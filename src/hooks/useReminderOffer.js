@@ -1,0 +1,3 @@
+export function useReminderOffer() {
+    return async () => {};
+}

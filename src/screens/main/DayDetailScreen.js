@@ -1,0 +1,91 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import DayClockIns from '../../components/attendance/DayClockIns';
+import DayColleagues from '../../components/calendar/DayColleagues';
+import Box from '../../components/common/Box';
+import IconButton from '../../components/common/IconButton';
+import Row from '../../components/common/Row';
+import RowGroup from '../../components/common/RowGroup';
+import Sheet from '../../components/common/Sheet';
+import SyncError from '../../components/common/SyncError';
+import Text from '../../components/common/Text';
+import ShiftCard from '../../components/shifts/ShiftCard';
+import ShiftChip from '../../components/shifts/ShiftChip';
+import { getDayRange } from '../../domain/dates';
+import { getDepartmentOnDate } from '../../domain/rotations';
+import { useToday } from '../../hooks/useClock';
+import { useRecordsAroundRange } from '../../hooks/useRecordsAroundRange';
+import { useUserState } from '../../hooks/useUserStore';
+import { t } from '../../i18n';
+import { formatDate, formatDepartment, formatShiftType, joinDetails } from '../../i18n/format';
+
+/** Route params: `{ date }`. */
+export default function DayDetailScreen({ navigation, route }) {
+    const { date } = route.params;
+    const today = useToday();
+    const blocks = useUserState((state) => state.rotationBlocks);
+    const { shifts, vacationDays } = useRecordsAroundRange(getDayRange(date));
+    const dayShifts = shifts.filter((shift) => shift.date === date);
+    const vacationDay = vacationDays.find((day) => day.date === date);
+    const subtitle = joinDetails(
+        date === today && t('common.today'),
+        formatDepartment(getDepartmentOnDate(blocks, date)),
+    );
+
+    const handleAddPress = () => navigation.navigate('ShiftEditor', { date });
+
+    function handleClose() {
+        // The sheet can finish closing after the back button has already removed its route.
+        if (navigation.isFocused()) {
+            navigation.goBack();
+        }
+    }
+
+    return (
+        <Sheet onClose={handleClose}>
+            <Box flexDirection="row" alignItems="center" gap="m" paddingStart="xs">
+                <Box flex={1}>
+                    <Text variant="title" role="heading">
+                        {formatDate(date, 'long')}
+                    </Text>
+                    {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+                </Box>
+                <IconButton icon={Plus} label={t('shifts.add')} onPress={handleAddPress} />
+            </Box>
+            {vacationDay && (
+                <RowGroup>
+                    <Row
+                        leading={<ShiftChip type="vacation" isTile />}
+                        title={formatShiftType('vacation')}
+                        subtitle={vacationDay.note || t('calendar.dayOff')}
+                        paddingVertical="m"
+                    >
+                        <SyncError recordIds={[vacationDay.id]} />
+                    </Row>
+                </RowGroup>
+            )}
+            {dayShifts.map((shift) => (
+                <ShiftCard
+                    key={shift.id}
+                    shift={shift}
+                    nearbyShifts={shifts}
+                    onEditPress={() => navigation.navigate('ShiftEditor', { shift })}
+                />
+            ))}
+            {dayShifts.length === 0 && !vacationDay && (
+                <RowGroup>
+                    <Row
+                        icon={CalendarPlus}
+                        title={t('calendar.noShift')}
+                        subtitle={t('calendar.tapToAdd')}
+                        paddingVertical="m"
+                        onPress={handleAddPress}
+                    />
+                </RowGroup>
+            )}
+            <DayClockIns date={date} />
+            <DayColleagues date={date} />
+        </Sheet>
+    );
+}
