@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { use } from 'react';
+import { View } from 'react-native';
+
+import App from '../../App';
+import { createAppState } from '../../src/services/appState';
+import { createFirebaseServices } from '../../src/services/firebase/firebaseServices';
+import { createLocalization } from '../../src/services/localization';
+import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
+import { createBrowserNetwork } from '../standIns/browserNetwork';
+import { createScenario } from '../standIns/createScenario';
+import { createStandIns } from '../standIns/createStandIns';
+import { EMULATOR_CONFIG, createEmulatorConnector } from './emulatorOptions';
+
+const PHONE_STYLE = { flex: 1, maxWidth: 430, marginHorizontal: 'auto', overflow: 'hidden' };
+
+function createEmulatorServices({ portOffset, notifications }) {
+    const network = createBrowserNetwork();
+    return {
+        ...createStandIns({ notifications }),
+        ...createFirebaseServices({
+            config: EMULATOR_CONFIG,
+            persistence: browserLocalPersistence,
+            network,
+            configureSdk: createEmulatorConnector(window.location.hostname, portOffset),
+        }),
+        appState: createAppState(),
+        network,
+        storage: AsyncStorage,
+    };
+}
+
+/**
+ * Playwright sets `window.wardiyaOptions` before the page loads, and reaches the stand-ins through `window.wardiya`.
+ * With a `scenario` option the app runs on the in-memory backend, which can hang or refuse on demand.
+ */
+export function createRootComponent() {
+    const { scenario, ...options } = window.wardiyaOptions ?? {};
+    const setup = scenario ? createScenario(scenario) : { services: createEmulatorServices(options) };
+    const services = {
+        ...setup.services,
+        layoutDirection: createBrowserLayoutDirection(),
+        localization: createLocalization(),
+    };
+    window.wardiya = { backend: setup.backend, services };
+
+    return function BrowserRoot() {
+        if (setup.storageReady) {
+            use(setup.storageReady);
+        }
+        return (
+            <View dir={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'} style={PHONE_STYLE}>
+                <App services={services} />
+            </View>
+        );
+    };
+}

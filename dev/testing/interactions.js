@@ -1,0 +1,41 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { t } from '../../src/i18n';
+import { PICKER_FORMATS } from '../standIns/pickers';
+
+/** Long enough for a screen transition, and shorter than a toast. */
+const SETTLE_TIME_MS = 600;
+
+/** Flushes pending promises and renders, then runs the timers of the next `durationMs`. */
+export async function advanceTime(durationMs = SETTLE_TIME_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the one visible control whose label is the string, or matches the pattern, `name`. */
+export async function press(name, role = 'button') {
+    const controls = screen.getAllByLabelText(name).filter((element) => element.props.role === role);
+    if (controls.length !== 1) {
+        throw new Error(`Expected one element with role ${role} and label ${name}; found ${controls.length}`);
+    }
+    // The handler's promise is not awaited: it can be waiting for the dialog that the test presses next.
+    await act(async () => {
+        fireEvent.press(controls[0]);
+    });
+    await advanceTime();
+}
+
+export function openTab(name) {
+    return press(name, 'tab');
+}
+
+export async function typeText(label, text) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Presses the row `name`, and confirms `value` ('YYYY-MM-DD' or 'HH:mm') in the picker that opens. */
+export async function pickValue(name, value) {
+    await press(name);
+    await typeText(value.includes(':') ? PICKER_FORMATS.time : PICKER_FORMATS.date, value);
+    await press(t('common.done'));
+}
