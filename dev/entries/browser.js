@@ -9,6 +9,7 @@ import { createFirebaseServices } from '../../src/services/firebase/firebaseServ
 import { createLocalization } from '../../src/services/localization';
 import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
 import { createBrowserNetwork } from '../standIns/browserNetwork';
+import { createBrowserSharing } from '../standIns/browserSharing';
 import { createScenario } from '../standIns/createScenario';
 import { createStandIns } from '../standIns/createStandIns';
 import { EMULATOR_CONFIG, createEmulatorConnector } from './emulatorOptions';
@@ -42,6 +43,7 @@ export function createRootComponent() {
         ...setup.services,
         layoutDirection: createBrowserLayoutDirection(),
         localization: createLocalization(),
+        sharing: createBrowserSharing(),
     };
     window.wardiya = { backend: setup.backend, services };
 

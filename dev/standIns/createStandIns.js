@@ -3,6 +3,7 @@ import { createFakeAppState } from './appState';
 import { createFakeNotifications } from './notifications';
 import { createFakePickers } from './pickers';
 import { createFakePushService } from './push';
+import { createFakeSharing } from './sharing';
 import { createFakeWidget } from './widget';
 
 /** Returns an adapter whose methods only append `[methodName, ...arguments]` to its `calls`. */
@@ -41,6 +42,7 @@ export function createStandIns({ deviceLanguage = 'en', notifications } = {}) {
         notifications: createFakeNotifications(notifications),
         pickers: createFakePickers(),
         push: createFakePushService(),
+        sharing: createFakeSharing(),
         splashScreen: createRecorder(['hide']),
         widget: createFakeWidget(),
     };

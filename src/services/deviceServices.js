@@ -14,6 +14,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPickers } from './pickers';
 import { createPushService } from './push';
+import { createSharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
 import { createWidget } from './widget';
 
@@ -39,6 +40,7 @@ export function createDeviceServices({ firebaseConfig, configureSdk }) {
         notifications: createNotifications(),
         pickers: createPickers(),
         push: createPushService(),
+        sharing: createSharing(),
         splashScreen: createSplashScreen(),
         storage: AsyncStorage,
         widget: createWidget(),

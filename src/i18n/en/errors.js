@@ -3,6 +3,8 @@ export const errors = {
     offline: 'No network. Check your connection and try again.',
     storageFailed: 'Not saved. Free some space on your phone and try again.',
     syncRefused: 'Saved on this phone, but the server did not accept it.',
+    futureClockIn: 'Not saved. A clock-in cannot be in the future. Choose a time that has passed.',
+    shareFailed: 'That could not be shared. Check the free space on your phone and try again.',
     shiftOverlap: 'Not saved. It clashes with your {{overlappingShift}}.',
     tooManyRequests: 'Too many tries. Wait a little, then try again.',
     invalidArgument: 'Check what you entered and try again.',
