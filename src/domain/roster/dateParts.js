@@ -11,10 +11,11 @@ const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const MONTH_NAME = `(${MONTH_NAME_SOURCE})(?![a-z\\u0621-\\u064a])`;
 // A two-digit year must be attached (1-Feb-27); after a space it could be an hour (1 Feb 20-8).
 const YEAR_AFTER_NAME = '(?:[,.]? ?[-/]?(20\\d\\d)|[-/](\\d\\d))?';
-const MIDNIGHT = '(?:[t ]00:00(?::00(?:\\.0+)?)?z?)?';
+// An exported date often ends with a time of day, such as "00:00:00" or "12:00 AM".
+const TIME_SUFFIX_PATTERN = /[ T]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M|Z)?$/i;
 
 function createDatePattern(source) {
-    return new RegExp(`(?<![\\d:])${source}(?![\\d:]\\d|\\d)${MIDNIGHT}`);
+    return new RegExp(`(?<![\\d:])${source}(?![\\d:]\\d|\\d)`);
 }
 
 function createNumericFormat(separator) {
@@ -88,7 +89,7 @@ export const parseDateCell = memoize((cell) => {
     if (cell.length > MAX_DATE_CELL_LENGTH || !/[\d\u0660-\u0669\u06f0-\u06f9]/.test(cell)) {
         return null;
     }
-    const extracted = extractDateParts(cell);
+    const extracted = extractDateParts(cell.replace(TIME_SUFFIX_PATTERN, ''));
     return extracted && listWords(extracted.remainder).length === 0 ? extracted.dateParts : null;
 });
 

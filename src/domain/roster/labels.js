@@ -52,7 +52,7 @@ function parseSingleLabel(label) {
  * `type` is `null` when the label is unknown or contradicts its hours; `hours` is `null` unless they are written.
  */
 export function parseLabels(text) {
-    const parts = text.split(/[+&/,،]/).map((part) => parseSingleLabel(part.trim()));
+    const parts = text.split(/[+&/,،\n]/).map((part) => parseSingleLabel(part.trim()));
     const shifts = parts.length === 1 || parts.every((part) => part.type) ? parts : [parseSingleLabel(text)];
     return shifts.filter((shift) => !shift.isOff).map(({ label, type, hours }) => ({ label, type, hours }));
 }

@@ -1,3 +1,5 @@
+import { parseLabels } from './labels';
+import { memoize } from './memoize';
 import { cleanText, hasLetter, listWords } from './text';
 
 const TITLE_PATTERN = /(?<=^|[\s,،;؛/+&|(-])(?:dr|doctor|prof|د|(?:ال)?دكتور[ةه]?|ط|(?:ال)?طبيب[ةه]?)[./\\: ]+/gi;
@@ -16,12 +18,15 @@ export function getNameKey(name) {
     return listNameWords(name).join('');
 }
 
+/** A cell of names may say "off" or "X" where nobody is on duty. */
+const isName = memoize((text) => hasLetter(text) && parseLabels(text).length > 0);
+
 /** Returns the names in a cell that lists several people. */
 export function splitNames(cell) {
     return removeTitles(cell)
         .split(SEPARATOR_PATTERN)
         .map((name) => name.trim())
-        .filter(hasLetter);
+        .filter(isName);
 }
 
 /** Returns the element of `names` that matches the earliest of `candidates`, or `null`. */

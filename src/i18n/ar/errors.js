@@ -23,7 +23,7 @@ export const errors = {
     notGroupOwner: 'هذا متاح لمسؤول المجموعة فقط.',
     notGroupMember: 'هذا الشخص لم يعد في المجموعة.',
     rosterIsPdf: 'لا يمكن استيراد ملف PDF. اطلب ملف Excel، أو انسخ وردياتك منه والصقها.',
-    rosterIsPhoto: 'لا يمكن استيراد صورة. اطلب ملف Excel، أو اختر أيامك من الملء السريع.',
+    rosterIsPhoto: 'لا يمكن استيراد صورة. اطلب ملف Excel، أو اختر أيامك من «ملء سريع».',
     rosterIsLegacyWorkbook: 'هذا ملف Excel قديم بصيغة xls. افتحه في Excel أو جداول Google واحفظه بصيغة xlsx.',
     rosterUnsupported: 'لا يمكن استيراد هذا النوع من الملفات. احفظه بصيغة xlsx أو csv، أو انسخ الجدول والصقه.',
     rosterWorkbookUnreadable: 'ملف Excel هذا تالف أو محمي بكلمة مرور. افتحه واحفظ نسخة جديدة بصيغة xlsx.',

@@ -19,6 +19,10 @@ test('splits a cell at separators but not inside a name or a title', () => {
     expect(splitNames('د/ وليد عمر و هدى / Nour El-Din, Ali')).toEqual(['وليد عمر', 'هدى', 'Nour El-Din', 'Ali']);
 });
 
+test('does not take a day-off label for a name', () => {
+    expect(splitNames('off')).toEqual([]);
+});
+
 test('findOwnName prefers the earlier candidate', () => {
     expect(findOwnName(['Mona Adel', 'منى عادل'], [undefined, 'مني عادل', 'mona adel'])).toBe('منى عادل');
 });
