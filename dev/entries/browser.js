@@ -7,6 +7,7 @@ import App from '../../App';
 import { createAppState } from '../../src/services/appState';
 import { createFirebaseServices } from '../../src/services/firebase/firebaseServices';
 import { createLocalization } from '../../src/services/localization';
+import { createBrowserFileService } from '../standIns/browserFiles';
 import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
 import { createBrowserNetwork } from '../standIns/browserNetwork';
 import { createBrowserSharing } from '../standIns/browserSharing';
@@ -41,6 +42,7 @@ export function createRootComponent() {
     const setup = scenario ? createScenario(scenario) : { services: createEmulatorServices(options) };
     const services = {
         ...setup.services,
+        files: createBrowserFileService(),
         layoutDirection: createBrowserLayoutDirection(),
         localization: createLocalization(),
         sharing: createBrowserSharing(),

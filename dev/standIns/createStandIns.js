@@ -1,5 +1,6 @@
 import appConfig from '../../app.json';
 import { createFakeAppState } from './appState';
+import { createFakeFileService } from './files';
 import { createFakeNotifications } from './notifications';
 import { createFakePickers } from './pickers';
 import { createFakePushService } from './push';
@@ -36,6 +37,7 @@ export function createStandIns({ deviceLanguage = 'en', notifications } = {}) {
         appearance: createRecorder(['applyTheme']),
         backButton: createFakeBackButton(),
         createUuid: () => globalThis.crypto.randomUUID(),
+        files: createFakeFileService(),
         haptics: createRecorder(['playSelection', 'playSuccess']),
         layoutDirection: { ...createRecorder(['reloadWithDirection']), isRightToLeft: () => deviceLanguage === 'ar' },
         localization: { getLanguages: () => [deviceLanguage] },

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { createAppState } from './appState';
 import { createAppearance } from './appearance';
 import { createBackButton } from './backButton';
+import { createFileService } from './files';
 import { createFirebaseServices } from './firebase/firebaseServices';
 import { createAuthPersistence } from './firebase/persistence';
 import { createHaptics } from './haptics';
@@ -33,6 +34,7 @@ export function createDeviceServices({ firebaseConfig, configureSdk }) {
         appearance: createAppearance(),
         backButton: createBackButton(),
         createUuid: randomUUID,
+        files: createFileService(),
         haptics: createHaptics(),
         layoutDirection: createLayoutDirection(),
         localization: createLocalization(),
