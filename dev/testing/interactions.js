@@ -29,8 +29,17 @@ export function openTab(name) {
     return press(name, 'tab');
 }
 
+/** Returns the one visible text input labelled `label`. Another kind of control may have the same label. */
+export function getInput(label) {
+    const inputs = screen.getAllByLabelText(label).filter((element) => element.type === 'TextInput');
+    if (inputs.length !== 1) {
+        throw new Error(`Expected one TextInput with label ${label}; found ${inputs.length}`);
+    }
+    return inputs[0];
+}
+
 export async function typeText(label, text) {
-    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+    await act(async () => fireEvent.changeText(getInput(label), text));
 }
 
 /** Presses the row `name`, and confirms `value` ('YYYY-MM-DD' or 'HH:mm') in the picker that opens. */
