@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ScreenErrorBoundary from './src/components/common/ScreenErrorBoundary';
 import AppThemeProvider from './src/context/AppThemeProvider';
 import ClockProvider from './src/context/ClockProvider';
+import PasswordPromptProvider from './src/context/PasswordPromptProvider';
 import { ServicesContext, SessionContext } from './src/context/contexts';
 import { useAppLanguage } from './src/hooks/useAppLanguage';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -39,7 +40,9 @@ export default function App({ services }) {
                             <AppThemeProvider>
                                 <ClockProvider>
                                     <ScreenErrorBoundary>
-                                        <RootNavigator />
+                                        <PasswordPromptProvider>
+                                            <RootNavigator />
+                                        </PasswordPromptProvider>
                                     </ScreenErrorBoundary>
                                 </ClockProvider>
                             </AppThemeProvider>

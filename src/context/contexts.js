@@ -7,3 +7,5 @@ export const UserStoreContext = createContext(null);
 export const ClockContext = createContext(null);
 export const DialogContext = createContext(null);
 export const ToastContext = createContext(null);
+export const EmailDraftContext = createContext(null);
+export const PasswordPromptContext = createContext(null);

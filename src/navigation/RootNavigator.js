@@ -4,10 +4,12 @@ import { useTheme } from '@shopify/restyle';
 import DialogProvider from '../context/DialogProvider';
 import ToastProvider from '../context/ToastProvider';
 import { UserStoreContext } from '../context/contexts';
+import { usePasswordPrompt } from '../hooks/usePasswordPrompt';
 import { useSessionState } from '../hooks/useSession';
 import { isRightToLeft } from '../i18n';
 import OnboardingScreen from '../screens/setup/OnboardingScreen';
 import ProfileCheckScreen from '../screens/setup/ProfileCheckScreen';
+import SetPasswordScreen from '../screens/setup/SetPasswordScreen';
 import MainNavigator from './MainNavigator';
 import SignInNavigator from './SignInNavigator';
 
@@ -23,7 +25,8 @@ export default function RootNavigator() {
     const { colors, colorScheme } = useTheme();
     const status = useSessionState((state) => state.status);
     const userStore = useSessionState((state) => state.userStore);
-    const StatusScreen = SCREENS_BY_STATUS[status];
+    const passwordPrompt = usePasswordPrompt();
+    const StatusScreen = passwordPrompt.isVisible ? SetPasswordScreen : SCREENS_BY_STATUS[status];
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 

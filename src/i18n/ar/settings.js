@@ -1,1 +1,4 @@
-export const settings = {};
+export const settings = {
+    language: 'اللغة',
+    languages: { system: 'مثل الهاتف', en: 'English', ar: 'العربية' },
+};

@@ -1,1 +1,55 @@
-export const auth = {};
+export const auth = {
+    tagline: 'Your shifts, clock-ins and days off, for both years of internship.',
+    method: 'Sign in with',
+    methods: { password: 'Password', code: 'E-mail code' },
+    email: 'E-mail',
+    emailPlaceholder: 'name@example.com',
+    password: 'Password',
+    passwordHint: 'At least 8 characters.',
+    passwordRequired: 'Enter your password.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    signIn: 'Sign in',
+    backToSignIn: 'Back to sign in',
+    newHere: 'New here?',
+    code: {
+        hint: 'We’ll e-mail you a 6-digit code. No password needed.',
+        send: 'Send code',
+        label: '6-digit code',
+        lifetime: 'Valid for 10 minutes.',
+        resendIn: 'Resend in {{time}}',
+        resend: 'Resend code',
+    },
+    createAccount: {
+        title: 'Create an account',
+        message: 'An account keeps your schedule safe when you change phones, and lets you join your colleagues.',
+        submit: 'Create account',
+    },
+    forgotPassword: {
+        title: 'Forgot password',
+        message: 'Enter your e-mail and we’ll send you a link to choose a new password.',
+        submit: 'Send reset link',
+        sentTitle: 'Check your e-mail',
+        sentMessage: 'If {{email}} has an account, a link is on its way. Look in your spam folder too.',
+        changeEmail: 'Use another e-mail',
+    },
+    setPassword: {
+        title: 'Your e-mail is confirmed',
+        message:
+            'Your old password was set before this address was confirmed, so we removed it to keep your account yours. Set one now, or keep signing in with a code.',
+        submit: 'Set a password',
+        skip: 'Not now',
+        saved: 'Password saved',
+    },
+    profileCheck: {
+        checking: 'Getting your schedule',
+        offline: {
+            title: 'Can’t reach your account',
+            message: 'The first sign-in on a phone needs a connection. After that, Wardiya works offline.',
+        },
+        storage: {
+            title: 'Can’t open your records',
+            message: 'Free some space on this phone and check that Wardiya is up to date, then try again.',
+        },
+    },
+};

@@ -1,1 +1,4 @@
-export const settings = {};
+export const settings = {
+    language: 'Language',
+    languages: { system: 'Same as the phone', en: 'English', ar: 'العربية' },
+};
