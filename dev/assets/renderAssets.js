@@ -1,8 +1,9 @@
 // Renders the PNG files in assets/ from assets/mark.svg and the markup below: `node dev/assets/renderAssets.js`.
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+
+const { findChromium } = require('../scripts/chromium');
 
 const ASSETS_DIRECTORY = path.join(__dirname, '../../assets');
 const INVERSE_SURFACE = '#221913';
@@ -72,8 +73,7 @@ const IMAGES = [
 ];
 
 async function renderAssets() {
-    const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
-    const browser = await chromium.launch({ executablePath });
+    const browser = await chromium.launch({ executablePath: findChromium() });
     for (const { name, width, height = width, scale = 1, html, isOpaque = false } of IMAGES) {
         const page = await browser.newPage({ viewport: { width, height }, deviceScaleFactor: scale });
         await page.setContent(`<style>${STYLES}</style>${html}`);

@@ -11,4 +11,23 @@ export const reminders = {
         shiftStart: 'تبدأ الوردية ({{type}}) الساعة {{time}}',
         shiftEnd: 'تنتهي الوردية ({{type}}) الساعة {{time}}',
     },
+    offer: {
+        title: 'هل تريد تذكيرًا قبل كل وردية؟',
+        message: 'لا يرسل التطبيق إلا التذكيرات التي تحددها. سيطلب هاتفك الإذن في الخطوة التالية.',
+        accept: 'تفعيل التذكيرات',
+        decline: 'ليس الآن',
+    },
+    offNotice: 'التذكيرات متوقفة — فعّلها من الإعدادات',
+    openSettings: 'فتح إعدادات الهاتف',
+    settings: {
+        notifications: 'الإشعارات',
+        permissions: { granted: 'مسموح بها', denied: 'متوقفة', undetermined: 'لم تُفعَّل بعد' },
+        exactAlarms: 'التذكير في موعده',
+        exactAlarmsHint: 'اسمح بـ«المنبّهات والتذكيرات» حتى لا يتأخر التذكير ساعة',
+        defaultReminder: 'التذكير الافتراضي',
+        defaultReminderHint: 'للورديات التي تضيفها من الآن.',
+        leadBefore: 'قبلها بـ {{lead}}',
+        clockIns: 'تذكيرات البصمة',
+        clockInsHint: 'عند بداية الوردية ونهايتها',
+    },
 };

@@ -7,4 +7,23 @@ export const reminders = {
         shiftStart: '{{type}} starts at {{time}}',
         shiftEnd: '{{type}} ends at {{time}}',
     },
+    offer: {
+        title: 'Get a reminder before each shift?',
+        message: 'Wardiya sends only the reminders that you set. Your phone will ask you next.',
+        accept: 'Turn on reminders',
+        decline: 'Not now',
+    },
+    offNotice: 'Reminders off — enable in Settings',
+    openSettings: 'Open phone settings',
+    settings: {
+        notifications: 'Notifications',
+        permissions: { granted: 'Allowed', denied: 'Off', undetermined: 'Not set up' },
+        exactAlarms: 'On-time reminders',
+        exactAlarmsHint: 'Allow “Alarms & reminders”, or one can be an hour late',
+        defaultReminder: 'Default reminder',
+        defaultReminderHint: 'For the shifts that you add from now on.',
+        leadBefore: '{{lead}} before',
+        clockIns: 'Clock-in reminders',
+        clockInsHint: 'When a shift starts and ends',
+    },
 };
