@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { startBackgroundSync } from './src/background/backgroundSync';
 import ScreenErrorBoundary from './src/components/common/ScreenErrorBoundary';
 import AppThemeProvider from './src/context/AppThemeProvider';
 import ClockProvider from './src/context/ClockProvider';
@@ -26,6 +27,11 @@ export default function App({ services }) {
             session.stop();
         };
     }, [session]);
+
+    useEffect(
+        () => (isLanguageReady ? startBackgroundSync({ session, services }) : undefined),
+        [isLanguageReady, session, services],
+    );
 
     if (!isLanguageReady || !(areFontsLoaded || fontError)) {
         return null;

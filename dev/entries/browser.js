@@ -7,6 +7,7 @@ import App from '../../App';
 import { createAppState } from '../../src/services/appState';
 import { createFirebaseServices } from '../../src/services/firebase/firebaseServices';
 import { createLocalization } from '../../src/services/localization';
+import HomeScreenPanel from '../preview/HomeScreenPanel';
 import { createBrowserFileService } from '../standIns/browserFiles';
 import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
 import { createBrowserNetwork } from '../standIns/browserNetwork';
@@ -15,6 +16,7 @@ import { createScenario } from '../standIns/createScenario';
 import { createStandIns } from '../standIns/createStandIns';
 import { EMULATOR_CONFIG, createEmulatorConnector } from './emulatorOptions';
 
+const PAGE_STYLE = { flex: 1, flexDirection: 'row' };
 const PHONE_STYLE = { flex: 1, maxWidth: 430, marginHorizontal: 'auto', overflow: 'hidden' };
 
 function createEmulatorServices({ portOffset, notifications }) {
@@ -54,8 +56,11 @@ export function createRootComponent() {
             use(setup.storageReady);
         }
         return (
-            <View dir={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'} style={PHONE_STYLE}>
-                <App services={services} />
+            <View style={PAGE_STYLE}>
+                <View dir={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'} style={PHONE_STYLE}>
+                    <App services={services} />
+                </View>
+                <HomeScreenPanel services={services} hasEdgeTab={!scenario} />
             </View>
         );
     };

@@ -49,7 +49,7 @@ export default function HomeScreenPanel({ services, hasEdgeTab }) {
     return (
         <>
             {(isSideBySide || isOpen) && (
-                <aside style={{ ...PANEL_STYLE, ...(isSideBySide ? {} : OVERLAY_STYLE) }}>
+                <aside dir="ltr" style={{ ...PANEL_STYLE, ...(isSideBySide ? {} : OVERLAY_STYLE) }}>
                     <h2 style={HEADING_STYLE}>Widgets (dev preview)</h2>
                     <WidgetPreview widget={services.widget} />
                     <h2 style={HEADING_STYLE}>Notifications (dev preview)</h2>

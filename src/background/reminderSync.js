@@ -4,6 +4,11 @@ import { createReconciler } from './reconciler';
 import { buildNotification } from './reminderNotifications';
 import { selectUpcomingRecords } from './upcomingRecords';
 
+/** An inexact Android alarm can fire this late. */
+const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
+const EMPTY_PLAN = { upcoming: [], overdue: [] };
+
+/** `overdue` notifications are never scheduled, but one that the system has yet to deliver is not cancelled. */
 function planNotifications({ profile, shifts, clockIns, vacationDays }, now) {
     const records = {
         shifts: selectUpcomingRecords(shifts, now),
@@ -11,7 +16,11 @@ function planNotifications({ profile, shifts, clockIns, vacationDays }, now) {
         vacationDays: selectUpcomingRecords(vacationDays, now),
         clockInRemindersEnabled: profile?.clockInRemindersEnabled,
     };
-    return planReminders(records, now).map(buildNotification);
+    const recentReminders = planReminders(records, new Date(now - MAX_DELIVERY_DELAY_MS));
+    return {
+        upcoming: planReminders(records, now).map(buildNotification),
+        overdue: recentReminders.filter(({ triggerAt }) => triggerAt <= now).map(buildNotification),
+    };
 }
 
 /** Keeps the phone's pending notifications equal to the plan for the signed-in user's records. */
@@ -21,14 +30,15 @@ export function createReminderSync(session, notifications) {
     let scheduledById = new Map();
     let isScheduleStale = false;
 
-    async function applyPlan(plannedNotifications) {
+    async function applyPlan({ upcoming, overdue }) {
         const pendingIds = await notifications.listScheduledIds();
-        const plannedById = new Map(plannedNotifications.map((notification) => [notification.id, notification]));
-        const previousById = isScheduleStale ? new Map() : scheduledById;
-        const isUnchanged = (notification) =>
-            pendingIds.includes(notification.id) && isDeepEqual(notification, previousById.get(notification.id));
-        const obsoleteIds = pendingIds.filter((id) => !plannedById.has(id));
-        const changedNotifications = plannedNotifications.filter((notification) => !isUnchanged(notification));
+        const isPending = (notification) =>
+            pendingIds.includes(notification.id) && isDeepEqual(notification, scheduledById.get(notification.id));
+        const keptById = new Map(
+            [...upcoming, ...overdue.filter(isPending)].map((notification) => [notification.id, notification]),
+        );
+        const obsoleteIds = pendingIds.filter((id) => !keptById.has(id));
+        const changedNotifications = upcoming.filter((notification) => isScheduleStale || !isPending(notification));
 
         // If a call below fails, what is pending is unknown, and the next run schedules everything.
         scheduledById = new Map();
@@ -39,7 +49,7 @@ export function createReminderSync(session, notifications) {
         if (changedNotifications.length > 0) {
             await notifications.schedule(changedNotifications);
         }
-        scheduledById = plannedById;
+        scheduledById = keptById;
     }
 
     const reconcile = createReconciler('reminders', async () => {
@@ -48,7 +58,7 @@ export function createReminderSync(session, notifications) {
             await notifications.clear();
         } else if (userStore) {
             const isGranted = (await notifications.getPermission()) === 'granted';
-            await applyPlan(isGranted ? planNotifications(userStore.store.getState(), new Date()) : []);
+            await applyPlan(isGranted ? planNotifications(userStore.store.getState(), new Date()) : EMPTY_PLAN);
         }
     });
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import AttendanceScreen from '../screens/main/AttendanceScreen';
 import CalendarScreen from '../screens/main/CalendarScreen';
 import StatsScreen from '../screens/main/StatsScreen';
@@ -10,6 +11,7 @@ import { renderScreenLayout } from './screenOptions';
 const Tab = createBottomTabNavigator();
 
 export default function TabNavigator() {
+    useNotificationTaps();
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}

@@ -98,7 +98,11 @@ function SmallLayout({ theme, content: { today, next } }) {
             )}
             <Spacer />
             <FlexWidget style={{ ...dividerStyle, marginBottom: theme.isCompact ? 2 : 7 }} />
-            <Label theme={theme} variant="caption" text={next.summary} />
+            {theme.isCompact && next.card ? (
+                <Label theme={theme} variant="caption" text={next.heading} />
+            ) : (
+                <Label theme={theme} variant="caption" text={next.summary} maxLines={2} />
+            )}
         </Column>
     );
 }

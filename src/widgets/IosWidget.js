@@ -99,7 +99,7 @@ export default function IosWidget({ content, palettes }, environment) {
             <Spacer key="bottom" minLength={0} />,
             renderDivider({ height: 1 }),
             <ZStack key="next" modifiers={[padding({ top: 4 })]}>
-                {renderText(next.summary, 'caption')}
+                {renderText(next.summary, 'caption', 2)}
             </ZStack>,
         ]);
     }

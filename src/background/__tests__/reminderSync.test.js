@@ -113,6 +113,23 @@ test('schedules the shifts beyond the soonest 60 on a later foreground', async (
     expect(listScheduled(device).at(-1).id).toBe('shift:shift-65');
 });
 
+test('keeps a reminder that is due and that the system has not delivered yet', async () => {
+    const device = await startWithShifts([SHIFT]);
+    jest.setSystemTime(toLocalDate('2027-03-10', '07:20'));
+
+    await device.resume();
+
+    expect(listTriggerTimes(device)).toEqual(['07:00']);
+});
+
+test('removes the reminder of a shift whose edit moves the trigger into the past', async () => {
+    const device = await startWithShifts([SHIFT]);
+
+    await device.saveRecord('shifts', { ...SHIFT, start: '05:30' });
+
+    expect(listScheduled(device)).toEqual([]);
+});
+
 test('neither prompts nor schedules without permission', async () => {
     const notifications = createFakeNotifications({ permission: 'undetermined' });
 

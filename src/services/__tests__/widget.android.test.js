@@ -117,6 +117,14 @@ test('asks to sign in when added before the first launch', async () => {
     expect(listTexts(listDrawnNodes('small'))).toEqual(['Sign in in the app']);
 });
 
+test('shortens the next shift to its date in a low widget', async () => {
+    await updateWidget('onDuty');
+
+    await runHeadlessTask({ ...WIDGET_INFOS.small, height: 120, widgetAction: 'WIDGET_RESIZED' });
+
+    expect(listTexts(listDrawnNodes('small')).at(-1)).toBe('Next · Thu 14 Jan');
+});
+
 test('takes the medium layout when the small widget is widened', async () => {
     await updateWidget('onDuty');
 
