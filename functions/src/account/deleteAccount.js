@@ -3,10 +3,10 @@ const { FieldValue, getFirestore } = require('firebase-admin/firestore');
 const { onCall } = require('firebase-functions/https');
 
 const { readMembership, removeMembership } = require('../groups/membership');
-const { ignoreMissingUser } = require('../shared/authUsers');
-const { getCollection, getDocumentReference, runTransaction } = require('../shared/database');
-const { resetRateLimit } = require('../shared/rateLimits');
-const { getCallerId } = require('../shared/requests');
+const { ignoreMissingUser } = require('../common/authUsers');
+const { getCollection, getDocumentReference, runTransaction } = require('../common/database');
+const { resetRateLimit } = require('../common/rateLimits');
+const { getCallerId } = require('../common/requests');
 const { codeHmacKey, deleteSignInData } = require('../signIn/signInCodes');
 
 const USER_COLLECTIONS = ['sharedShifts', 'shifts', 'clockIns', 'vacationDays', 'rotationBlocks', 'deviceTokens'];

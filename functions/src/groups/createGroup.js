@@ -1,9 +1,9 @@
 const { onCall } = require('firebase-functions/https');
 const z = require('zod');
 
-const { getCollection, runTransaction } = require('../shared/database');
-const { createRefusal } = require('../shared/refusals');
-const { getCallerId, parseArguments } = require('../shared/requests');
+const { getCollection, runTransaction } = require('../common/database');
+const { createRefusal } = require('../common/refusals');
+const { getCallerId, parseArguments } = require('../common/requests');
 const { generateUniqueInviteCode } = require('./inviteCodes');
 const { addMembership, readCallerMembership } = require('./membership');
 

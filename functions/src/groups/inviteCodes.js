@@ -1,6 +1,6 @@
 const { randomInt } = require('node:crypto');
 
-const { getCollection } = require('../shared/database');
+const { getCollection } = require('../common/database');
 
 const INVITE_CODE_LENGTH = 6;
 // 0, O, 1 and I are excluded because they are easy to confuse.

@@ -1,10 +1,10 @@
 const { onCall } = require('firebase-functions/https');
 const z = require('zod');
 
-const { runTransaction } = require('../shared/database');
-const { checkRateLimit } = require('../shared/rateLimits');
-const { createRefusal } = require('../shared/refusals');
-const { getCallerId, parseArguments } = require('../shared/requests');
+const { runTransaction } = require('../common/database');
+const { checkRateLimit } = require('../common/rateLimits');
+const { createRefusal } = require('../common/refusals');
+const { getCallerId, parseArguments } = require('../common/requests');
 const { INVITE_CODE_LENGTH, findGroupByInviteCode } = require('./inviteCodes');
 const { addMembership, listMemberIds, readCallerMembership, removeMembership } = require('./membership');
 

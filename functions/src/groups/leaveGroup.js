@@ -1,7 +1,7 @@
 const { onCall } = require('firebase-functions/https');
 
-const { runTransaction } = require('../shared/database');
-const { getCallerId } = require('../shared/requests');
+const { runTransaction } = require('../common/database');
+const { getCallerId } = require('../common/requests');
 const { readCallerMembership, removeMembership } = require('./membership');
 
 /** Succeeds for a caller who is in no group, so that a retry after a lost response is not an error. */

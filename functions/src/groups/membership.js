@@ -3,8 +3,8 @@
 // `profile` and `group` are document snapshots.
 const { FieldPath, FieldValue } = require('firebase-admin/firestore');
 
-const { getDocumentReference } = require('../shared/database');
-const { createRefusal } = require('../shared/refusals');
+const { getDocumentReference } = require('../common/database');
+const { createRefusal } = require('../common/refusals');
 
 function isMember(group, userId) {
     return Object.hasOwn(group.get('memberIds'), userId);

@@ -1,7 +1,7 @@
 const { onCall } = require('firebase-functions/https');
 
-const { runTransaction } = require('../shared/database');
-const { getCallerId } = require('../shared/requests');
+const { runTransaction } = require('../common/database');
+const { getCallerId } = require('../common/requests');
 const { generateUniqueInviteCode } = require('./inviteCodes');
 const { readOwnedGroup } = require('./membership');
 

@@ -1,7 +1,7 @@
 const { FieldPath } = require('firebase-admin/firestore');
 const { onDocumentUpdated } = require('firebase-functions/firestore');
 
-const { runTransaction } = require('../shared/database');
+const { runTransaction } = require('../common/database');
 const { readMembership } = require('./membership');
 
 exports.updateMemberName = onDocumentUpdated('profiles/{userId}', async ({ data, params: { userId } }) => {

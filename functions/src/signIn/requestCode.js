@@ -2,8 +2,8 @@ const { onCall } = require('firebase-functions/https');
 const logger = require('firebase-functions/logger');
 const z = require('zod');
 
-const { createRefusal } = require('../shared/refusals');
-const { parseArguments } = require('../shared/requests');
+const { createRefusal } = require('../common/refusals');
+const { parseArguments } = require('../common/requests');
 const { EMAIL_LANGUAGES, buildCodeEmail } = require('./codeEmail');
 const { sendEmail, smtpPassword } = require('./mailer');
 const { codeHmacKey, emailSchema, issueCode, revokeCode } = require('./signInCodes');

@@ -3,8 +3,8 @@ const { Timestamp } = require('firebase-admin/firestore');
 const { defineSecret } = require('firebase-functions/params');
 const z = require('zod');
 
-const { getDocumentReference, runTransaction } = require('../shared/database');
-const { checkRateLimit, resetRateLimit } = require('../shared/rateLimits');
+const { getDocumentReference, runTransaction } = require('../common/database');
+const { checkRateLimit, resetRateLimit } = require('../common/rateLimits');
 
 const CODE_LENGTH = 6;
 const CODE_LIFETIME_MINUTES = 10;

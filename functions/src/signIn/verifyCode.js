@@ -3,9 +3,9 @@ const { getAuth } = require('firebase-admin/auth');
 const { onCall } = require('firebase-functions/https');
 const z = require('zod');
 
-const { ignoreMissingUser } = require('../shared/authUsers');
-const { createRefusal } = require('../shared/refusals');
-const { parseArguments } = require('../shared/requests');
+const { ignoreMissingUser } = require('../common/authUsers');
+const { createRefusal } = require('../common/refusals');
+const { parseArguments } = require('../common/requests');
 const { CODE_LENGTH, codeHmacKey, consumeCode, emailSchema } = require('./signInCodes');
 
 const argumentsSchema = z.object({ email: emailSchema, code: z.string().trim().length(CODE_LENGTH, 'wrongCode') });
