@@ -7,7 +7,7 @@ import { ToastContext } from './contexts';
 const TOAST_DURATION_MS = 3500;
 const LONG_TOAST_DURATION_MS = 8000;
 
-export default function ToastProvider({ children }) {
+export default function ToastProvider({ bottomOffset, children }) {
     const [activeToast, setActiveToast] = useState(null);
 
     const toast = useMemo(
@@ -40,6 +40,8 @@ export default function ToastProvider({ children }) {
                     key={activeToast.message}
                     message={activeToast.message}
                     isError={activeToast.isError}
+                    bottomOffset={bottomOffset}
+                    onDismiss={() => setActiveToast(null)}
                     onUndoPress={activeToast.undo && handleUndoPress}
                 />
             )}

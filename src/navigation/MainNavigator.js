@@ -2,9 +2,11 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import DayDetailScreen from '../screens/main/DayDetailScreen';
 import DeleteAccountScreen from '../screens/main/DeleteAccountScreen';
+import GroupNameScreen from '../screens/main/GroupNameScreen';
 import GroupScreen from '../screens/main/GroupScreen';
 import GroupSettingsScreen from '../screens/main/GroupSettingsScreen';
 import ImportRosterScreen from '../screens/main/ImportRosterScreen';
+import JoinGroupScreen from '../screens/main/JoinGroupScreen';
 import PrivacyScreen from '../screens/main/PrivacyScreen';
 import ProfileScreen from '../screens/main/ProfileScreen';
 import QuickFillScreen from '../screens/main/QuickFillScreen';
@@ -37,6 +39,8 @@ export default function MainNavigator() {
                 <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
                 <Stack.Screen name="RotationEditor" component={RotationEditorScreen} />
                 <Stack.Screen name="VacationEditor" component={VacationEditorScreen} />
+                <Stack.Screen name="GroupName" component={GroupNameScreen} />
+                <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
                 <Stack.Screen name="Profile" component={ProfileScreen} />
                 <Stack.Screen name="ShiftTimes" component={ShiftTimesScreen} />
             </Stack.Group>

@@ -1,5 +1,6 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useTheme } from '@shopify/restyle';
+import { useState } from 'react';
 
 import DialogProvider from '../context/DialogProvider';
 import ToastProvider from '../context/ToastProvider';
@@ -12,6 +13,7 @@ import ProfileCheckScreen from '../screens/setup/ProfileCheckScreen';
 import SetPasswordScreen from '../screens/setup/SetPasswordScreen';
 import MainNavigator from './MainNavigator';
 import SignInNavigator from './SignInNavigator';
+import { useToastOffset } from './useToastOffset';
 
 const SCREENS_BY_STATUS = {
     signedOut: SignInNavigator,
@@ -27,6 +29,10 @@ export default function RootNavigator() {
     const userStore = useSessionState((state) => state.userStore);
     const passwordPrompt = usePasswordPrompt();
     const StatusScreen = passwordPrompt.isVisible ? SetPasswordScreen : SCREENS_BY_STATUS[status];
+    const navigationRef = useNavigationContainerRef();
+    const [routeName, setRouteName] = useState();
+    const toastOffset = useToastOffset(routeName);
+    const updateRouteName = () => setRouteName(navigationRef.getCurrentRoute()?.name);
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
@@ -34,8 +40,14 @@ export default function RootNavigator() {
     return (
         <UserStoreContext key={userStore?.userId} value={userStore}>
             <DialogProvider>
-                <ToastProvider>
-                    <NavigationContainer theme={navigationTheme} direction={isRightToLeft() ? 'rtl' : 'ltr'}>
+                <ToastProvider bottomOffset={toastOffset}>
+                    <NavigationContainer
+                        ref={navigationRef}
+                        onReady={updateRouteName}
+                        onStateChange={updateRouteName}
+                        theme={navigationTheme}
+                        direction={isRightToLeft() ? 'rtl' : 'ltr'}
+                    >
                         <StatusScreen />
                     </NavigationContainer>
                 </ToastProvider>

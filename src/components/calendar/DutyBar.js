@@ -3,11 +3,12 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { addDaysToDate, toDateKey } from '../../domain/dates';
-import { getShiftStatus, getWidgetState, isShiftInProgress } from '../../domain/shifts';
+import { getWidgetState } from '../../domain/shifts';
 import { useNow } from '../../hooks/useClock';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
-import { formatDate, formatShiftType, joinList } from '../../i18n/format';
+import { formatNextShift, formatTodayShift } from '../../i18n/duty';
+import { joinList } from '../../i18n/format';
 import { selectRecordsFrom } from '../../store/selectors';
 import Box from '../common/Box';
 import Icon from '../common/Icon';
@@ -15,30 +16,6 @@ import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import ShiftChip from '../shifts/ShiftChip';
-
-function formatTodayShift(shift, now) {
-    if (!shift) {
-        return t('calendar.duty.off');
-    }
-    if (isShiftInProgress(shift, now)) {
-        return t('calendar.duty.inProgress', { time: shift.end });
-    }
-    return getShiftStatus(shift, now) === 'completed'
-        ? t('calendar.duty.completed')
-        : t('calendar.duty.upcoming', { type: formatShiftType(shift.type), time: shift.start });
-}
-
-function formatNextShift(shift, today) {
-    if (!shift) {
-        return t('calendar.duty.noNext');
-    }
-    const key = { [today]: 'nextToday', [addDaysToDate(today, 1)]: 'nextTomorrow' }[shift.date] ?? 'nextOnDate';
-    return t(`calendar.duty.${key}`, {
-        type: formatShiftType(shift.type),
-        date: formatDate(shift.date),
-        time: shift.start,
-    });
-}
 
 export default function DutyBar({ onDayPress, onAddPress }) {
     const now = useNow();

@@ -5,10 +5,11 @@ import Text from '../common/Text';
 export default function WeekGridRow({ name, isOwnRow = false, dates, today, renderCell, ...props }) {
     return (
         <Box flexDirection="row" paddingStart="s" paddingEnd="xs" {...props}>
-            <Box width={56} justifyContent="center">
+            <Box width={52} justifyContent="center">
                 <Text
                     variant={isOwnRow ? 'control' : 'caption'}
                     fontSize={12}
+                    lineHeight={17}
                     color="textPrimary"
                     numberOfLines={2}
                     maxFontSizeMultiplier={1.1}

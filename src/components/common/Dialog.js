@@ -17,9 +17,9 @@ export default function Dialog({ title, message, footer, onDismiss, children }) 
     useAnnouncement(title);
     const overlayStyle = {
         justifyContent: 'flex-end',
-        paddingHorizontal: spacing.m,
+        paddingHorizontal: spacing.s,
         paddingTop: insets.top + spacing.xxl,
-        paddingBottom: insets.bottom + spacing.m,
+        paddingBottom: insets.bottom + spacing.xs,
         backgroundColor: colors.scrim,
     };
 

@@ -12,6 +12,9 @@ import OfflineBanner from './OfflineBanner';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// A longer title does not fit beside three buttons on a narrow phone.
+const MAX_DISPLAY_TITLE_LENGTH = 10;
+
 /** The frame of a tab. With `isScrollable={false}` the children bring their own list and `useTabBarInset` padding. */
 export default function TabScreen({ title, actions, isScrollable = true, children }) {
     const navigation = useNavigation();
@@ -24,7 +27,7 @@ export default function TabScreen({ title, actions, isScrollable = true, childre
         <Box flex={1} backgroundColor="background" style={{ paddingTop: insets.top }}>
             <Box flexDirection="row" alignItems="center" gap="s" paddingHorizontal="l" paddingVertical="s">
                 <Text
-                    variant="display"
+                    variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
                     role="heading"
                     flex={1}
                     paddingStart="xs"

@@ -29,7 +29,7 @@ export default function TextField({
     const inputStyle = {
         flex: 1,
         minWidth: 0,
-        minHeight: inputProps.multiline ? 88 : 50,
+        minHeight: inputProps.multiline ? 116 : 50,
         paddingHorizontal: spacing.l,
         paddingVertical: spacing.m,
         fontFamily: textVariants.defaults.fontFamily,

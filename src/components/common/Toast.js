@@ -4,7 +4,6 @@ import { useTheme } from '@shopify/restyle';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { t } from '../../i18n';
 import { MIN_TARGET_SIZE } from '../../theme/theme';
 import Box from './Box';
@@ -12,12 +11,8 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// The toast clears the Calendar's duty bar as well as the tab bar, so that "+" stays pressable.
-const DUTY_BAR_CLEARANCE = 64;
-
-export default function Toast({ message, isError, onUndoPress }) {
+export default function Toast({ message, isError, bottomOffset, onUndoPress, onDismiss }) {
     const { spacing } = useTheme();
-    const bottom = useTabBarInset() + DUTY_BAR_CLEARANCE;
     const foreground = isError ? 'surface' : 'onSelected';
     useAnnouncement(message);
 
@@ -25,7 +20,7 @@ export default function Toast({ message, isError, onUndoPress }) {
         <Animated.View
             role="alert"
             entering={FadeInDown.duration(180)}
-            style={{ position: 'absolute', start: spacing.l, end: spacing.l, bottom, pointerEvents: 'box-none' }}
+            style={{ position: 'absolute', start: spacing.l, end: spacing.l, bottom: bottomOffset }}
         >
             <Box
                 flexDirection="row"
@@ -36,10 +31,9 @@ export default function Toast({ message, isError, onUndoPress }) {
                 paddingEnd={onUndoPress ? 'none' : 'l'}
                 borderRadius="control"
                 backgroundColor={isError ? 'danger' : 'selected'}
-                style={{ pointerEvents: onUndoPress ? 'auto' : 'none' }}
             >
                 <Icon icon={isError ? CircleAlert : CircleCheck} color={foreground} />
-                <Text fontSize={14} color={foreground} flex={1} paddingVertical="m">
+                <Text fontSize={14} color={foreground} flex={1} paddingVertical="m" onPress={onDismiss}>
                     {message}
                 </Text>
                 {onUndoPress && (

@@ -32,7 +32,7 @@ export const calendar = {
     onDutyCount_one: 'On duty · {{count}} colleague',
     onDutyCount_other: 'On duty · {{count}} colleagues',
     nobodyOnDuty: 'No colleagues have a shift on this day.',
-    untilMorning: 'From the night before, until {{time}}',
+    untilMorning: 'Overnight, until {{time}}',
     upToDate: 'up to date',
     updatedToday: 'updated at {{time}}',
     updatedOn: 'updated {{date}}, {{time}}',
