@@ -27,7 +27,9 @@ test('Day work inside a Day shift is refused with the clash message', async ({ o
     await pickValue(page, startsWith('Starts'), '10:00');
     await press(page, 'Save shift');
 
-    await expect(page.getByText(`Not saved. It clashes with your Day shift on ${formatDate(today)}, 08:00–20:00.`)).toBeVisible();
+    await expect(
+        page.getByText(`Not saved. It clashes with your Day shift on ${formatDate(today)}, 08:00–20:00.`),
+    ).toBeVisible();
     await expect(getControl(page, 'New shift', 'heading')).toBeVisible();
 });
 

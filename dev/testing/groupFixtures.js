@@ -14,11 +14,17 @@ export function buildGroupDocuments({ names, id = 'group-1', ownerId = Object.ke
         ),
         ...fields,
     };
-    return { group, profiles: entries.map(([userId, displayName]) => buildProfile({ userId, displayName, groupId: id })) };
+    return {
+        group,
+        profiles: entries.map(([userId, displayName]) => buildProfile({ userId, displayName, groupId: id })),
+    };
 }
 
 /** Returns the `renderApp` options of a user who shares a group with `colleagues`, a map of user ids to names. */
 export function buildGroupOptions({ colleagues = { omar: 'Omar', nour: 'Nour' }, ...fields } = {}) {
-    const { group, profiles } = buildGroupDocuments({ names: { [TEST_USER_ID]: 'Salma Hassan', ...colleagues }, ...fields });
+    const { group, profiles } = buildGroupDocuments({
+        names: { [TEST_USER_ID]: 'Salma Hassan', ...colleagues },
+        ...fields,
+    });
     return { profile: { groupId: group.id }, groups: [group], otherProfiles: profiles.slice(1) };
 }

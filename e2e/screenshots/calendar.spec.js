@@ -1,24 +1,16 @@
 import { buildRotationBlock, buildShift } from '../../dev/testing/factories';
 import { t } from '../../src/i18n';
-import { formatDate } from '../../src/i18n/format';
-import { pickValue, press, startsWith, typeText } from '../support/controls';
+import { getDayCell, pickValue, press, startsWith, typeText } from '../support/controls';
 import { TODAY, buildEmptyScenario, buildSeedScenario, test } from '../support/screenshotTest';
 
 const LONG_DEPARTMENT = 'Paediatric Cardiothoracic Intensive Care';
-
-function openDay(page, date) {
-    return page
-        .getByRole('button', { name: startsWith(formatDate(date, 'long')) })
-        .first()
-        .click();
-}
 
 test('full calendar', async ({ page, openScenario, capture }) => {
     await openScenario();
     await capture('01-month');
     await press(page, t('calendar.views.week'), 'radio');
     await capture('02-week');
-    await openDay(page, TODAY);
+    await getDayCell(page, TODAY).click();
     await capture('03-day');
     await press(page, t('common.edit'));
     await capture('04-editor');
@@ -49,7 +41,7 @@ test('empty calendar', async ({ page, openScenario, capture }) => {
     await capture('11-empty-month');
     await press(page, t('calendar.views.week'), 'radio');
     await capture('12-empty-week');
-    await openDay(page, TODAY);
+    await getDayCell(page, TODAY).click();
     await capture('13-empty-day');
 });
 
@@ -72,7 +64,7 @@ test('long texts, overlapping shifts and a refused record', async ({ page, openS
     const block = buildRotationBlock({ ...fields, startDate: '2026-12-01', endDate: '2027-02-01' });
     await openScenario(buildEmptyScenario({ shifts, rotationBlocks: [block] }));
     await capture('16-long-month');
-    await openDay(page, TODAY);
+    await getDayCell(page, TODAY).click();
     await capture('17-long-day');
     await page.evaluate(() => window.wardiya.backend.refuseWrites(true));
     await page

@@ -16,7 +16,10 @@ test('owner', async ({ page, openScenario, capture }) => {
     await press(page, t('group.regenerate'));
     await capture('04-regenerate');
     await press(page, t('common.cancel'));
-    await page.getByRole('button', { name: startsWith(t('group.remove')) }).first().click();
+    await page
+        .getByRole('button', { name: startsWith(t('group.remove')) })
+        .first()
+        .click();
     await capture('05-remove');
 });
 
@@ -36,7 +39,11 @@ test('no group', async ({ page, openScenario, capture }) => {
 
 test('member with long names', async ({ page, openScenario, capture }) => {
     const { userId } = buildSeedScenario();
-    const names = { owner: 'Abdelrahman Mohamed Abdelaziz Elsharkawy', [userId]: 'Salma Hassan', member: 'نور الهدى عادل' };
+    const names = {
+        owner: 'Abdelrahman Mohamed Abdelaziz Elsharkawy',
+        [userId]: 'Salma Hassan',
+        member: 'نور الهدى عادل',
+    };
     const { group } = buildGroupDocuments({ names, name: 'Cardiothoracic Surgery Unit 12' });
     await openScenario(buildEmptyScenario({ profile: { groupId: group.id }, groups: [group] }));
     await press(page, t('calendar.group'));

@@ -1,4 +1,6 @@
+import { toDateKey } from '../../src/domain/dates';
 import { t } from '../../src/i18n';
+import { formatDate, formatShiftType } from '../../src/i18n/format';
 
 const PICKER_LABEL = /^(YYYY-MM-DD|HH:MM)$/;
 
@@ -25,4 +27,20 @@ export async function pickValue(page, name, value) {
     await press(page, name);
     await typeText(page, PICKER_LABEL, value);
     await press(page, t('common.done'));
+}
+
+export function getDayCell(page, date) {
+    return getControl(page, startsWith(formatDate(date, 'long'))).first();
+}
+
+export function getTodayCell(page) {
+    return getDayCell(page, toDateKey(new Date()));
+}
+
+/** Adds a shift for today from the Calendar. */
+export async function addShift(page, type, { note = '' } = {}) {
+    await press(page, t('shifts.add'));
+    await press(page, formatShiftType(type), 'radio');
+    await typeText(page, t('shifts.note'), note);
+    await press(page, t('shifts.save'));
 }

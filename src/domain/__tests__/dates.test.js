@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { FIRST_DAYS_OF_WEEK, addDaysToDate, addMonthsToMonthKey, countDaysBetween, getMonthRange, getMonthWeeks, getWeekRange, listDatesInRange } from '../dates';
+import {
+    FIRST_DAYS_OF_WEEK,
+    addDaysToDate,
+    addMonthsToMonthKey,
+    countDaysBetween,
+    getMonthRange,
+    getMonthWeeks,
+    getWeekRange,
+    listDatesInRange,
+} from '../dates';
 import { toWesternDigits } from '../digits';
 
 test('puts Friday 5 and Saturday 6 March in two weeks when weeks start on Saturday', () => {
@@ -13,7 +22,10 @@ test.each(['2027-03-05', '2027-03-06'])('puts %s in the week of 1 March when wee
 });
 
 test('lists each date of April once, although 30 April has no 00:00 in Cairo', () => {
-    const dayNumbers = getMonthWeeks('2027-04', 'saturday').flat().filter(Boolean).map((date) => Number(date.slice(8)));
+    const dayNumbers = getMonthWeeks('2027-04', 'saturday')
+        .flat()
+        .filter(Boolean)
+        .map((date) => Number(date.slice(8)));
 
     expect(dayNumbers).toEqual(Array.from({ length: 30 }, (_, index) => index + 1));
 });

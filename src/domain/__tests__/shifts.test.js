@@ -41,7 +41,9 @@ describe('findOverlappingShift', () => {
     const night = buildShift({ type: 'night', date: '2027-05-03', start: '22:00', end: '08:00' });
 
     test('finds the night that runs into the morning', () => {
-        expect(findOverlappingShift(buildShift({ date: '2027-05-04', start: '07:00', end: '12:00' }), [night])).toBe(night);
+        expect(findOverlappingShift(buildShift({ date: '2027-05-04', start: '07:00', end: '12:00' }), [night])).toBe(
+            night,
+        );
     });
 
     test('allows a shift that starts as the night ends', () => {
@@ -65,7 +67,9 @@ describe('findOverlappingShift', () => {
     test('is symmetric', () => {
         const timeArbitrary = fc.nat(23).map((hour) => `${String(hour).padStart(2, '0')}:00`);
         const dateArbitrary = fc.nat(2).map((dayCount) => addDaysToDate('2027-04-28', dayCount));
-        const shiftArbitrary = fc.record({ date: dateArbitrary, start: timeArbitrary, end: timeArbitrary }).map(buildShift);
+        const shiftArbitrary = fc
+            .record({ date: dateArbitrary, start: timeArbitrary, end: timeArbitrary })
+            .map(buildShift);
 
         fc.assert(
             fc.property(shiftArbitrary, shiftArbitrary, (a, b) => {

@@ -8,7 +8,9 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { toLocalDate } from '../../../domain/dates';
 
 async function swipe(translationX) {
-    await act(async () => fireGestureHandler(getByGestureTestId('horizontal-swipe'), [{ state: State.END, translationX }]));
+    await act(async () =>
+        fireGestureHandler(getByGestureTestId('horizontal-swipe'), [{ state: State.END, translationX }]),
+    );
 }
 
 test('shows the empty text without shifts', async () => {

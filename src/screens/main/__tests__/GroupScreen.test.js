@@ -5,7 +5,12 @@ import { buildGroupDocuments, buildGroupOptions } from '../../../../dev/testing/
 import { press, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
-const OTHER_GROUP = buildGroupDocuments({ id: 'group-2', name: 'ER Nights', inviteCode: 'ABC234', names: { mina: 'Mina' } });
+const OTHER_GROUP = buildGroupDocuments({
+    id: 'group-2',
+    name: 'ER Nights',
+    inviteCode: 'ABC234',
+    names: { mina: 'Mina' },
+});
 
 async function openGroup(options) {
     const app = await renderApp(options);
@@ -125,7 +130,9 @@ describe('as the owner', () => {
 
         await press('Share');
 
-        expect(app.services.sharing.calls).toEqual([['shareText', 'Join “Surgery Unit 2” on Wardiya with the code K7M2QX']]);
+        expect(app.services.sharing.calls).toEqual([
+            ['shareText', 'Join “Surgery Unit 2” on Wardiya with the code K7M2QX'],
+        ]);
     });
 
     test('names the next owner before leaving', async () => {
