@@ -1,22 +1,16 @@
+import { buildGroup } from '../seed/serverDocuments';
 import { TEST_USER_ID, buildProfile } from './factories';
 
-/** Returns a group document and its members' profiles. `names` maps user ids to names, in joining order. */
-export function buildGroupDocuments({ names, id = 'group-1', ownerId = Object.keys(names)[0], ...fields }) {
-    const entries = Object.entries(names);
-    const group = {
-        id,
-        name: 'Surgery Unit 2',
-        ownerId,
-        inviteCode: 'K7M2QX',
-        memberIds: Object.fromEntries(entries.map(([userId]) => [userId, true])),
-        memberProfiles: Object.fromEntries(
-            entries.map(([userId, displayName], index) => [userId, { displayName, joinedAt: index + 1 }]),
-        ),
-        ...fields,
-    };
+/** Returns a group document and its members' profiles. `names` maps user ids to names, in joining order, owner first. */
+export function buildGroupDocuments({ names, id = 'group-1', ...fields }) {
+    const members = Object.entries(names).map(([userId, displayName], index) => ({
+        id: userId,
+        displayName,
+        joinedAt: index,
+    }));
     return {
-        group,
-        profiles: entries.map(([userId, displayName]) => buildProfile({ userId, displayName, groupId: id })),
+        group: { ...buildGroup({ id, name: 'Surgery Unit 2', members }), ...fields },
+        profiles: members.map(({ id: userId, displayName }) => buildProfile({ userId, displayName, groupId: id })),
     };
 }
 

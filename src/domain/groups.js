@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-export const INVITE_CODE_LENGTH = 6;
 export const MAX_GROUP_NAME_LENGTH = 30;
 
 export const groupNameSchema = z.object({

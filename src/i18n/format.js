@@ -4,7 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 
 import { countDaysBetween, getMonthKey, toLocalDate } from '../domain/dates';
 import { AppError } from '../domain/errors';
-import { getLanguage, hasTranslation, isRightToLeft, t } from './index';
+import { getLanguage, getTranslations, hasTranslation, isRightToLeft, t } from './index';
 
 const LOCALES = { en: enUS, ar: arEG };
 
@@ -83,7 +83,7 @@ export function formatShiftType(type) {
 
 /** A template's department is stored under its English name. Any other name is the user's own text. */
 export function formatDepartment(department) {
-    const names = t('departments', { returnObjects: true });
+    const names = getTranslations('departments');
     return Object.hasOwn(names, department) ? names[department] : department;
 }
 

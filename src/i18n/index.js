@@ -13,8 +13,6 @@ const i18n = createInstance({
     initAsync: false,
     showSupportNotice: false,
     resources: { en: { translation: englishTranslations }, ar: { translation: arabicTranslations } },
-    // Values are rendered as native text, not HTML. The PDF report escapes its own output.
-    interpolation: { escapeValue: false },
 });
 i18n.init();
 
@@ -22,12 +20,19 @@ i18n.init();
  * Translates `key`. The language is set once per launch, because changing the layout direction reloads the app, so
  * components need no subscription. Never call this at module scope: the language is not set yet.
  */
-export function t(key, values) {
-    return i18n.t(key, values);
+export function t(key, values = {}) {
+    const template = i18n.t(key, { count: values.count, skipInterpolation: true });
+    // One pass keeps users' text as text. i18next's interpolation would expand a placeholder inside a value.
+    return template.replace(/{{(\w+)}}/g, (placeholder, name) => values[name] ?? '');
 }
 
 export function hasTranslation(key, values) {
     return i18n.exists(key, values);
+}
+
+/** Returns the current language's texts of one area, for keys that users' text selects. */
+export function getTranslations(areaName) {
+    return i18n.getResource(i18n.language, 'translation', areaName);
 }
 
 export function getLanguage() {

@@ -26,6 +26,8 @@ export default function TextField({
     const { colors, colorScheme, spacing, textVariants } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
     const isInputRightToLeft = isRightToLeft() && !isLeftToRight;
+    // The schemas count code points, not UTF-16 units.
+    const characterCount = [...(inputProps.value ?? '')].length;
     const inputStyle = {
         flex: 1,
         minWidth: 0,
@@ -57,9 +59,9 @@ export default function TextField({
                     <Text
                         variant="caption"
                         isTabular
-                        color={inputProps.value.length > characterLimit ? 'danger' : 'textSecondary'}
+                        color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
                     >
-                        {isolateLeftToRight(`${inputProps.value.length}/${characterLimit}`)}
+                        {isolateLeftToRight(`${characterCount}/${characterLimit}`)}
                     </Text>
                 )}
             </Box>

@@ -7,7 +7,7 @@ import Notice from '../../components/common/Notice';
 import StackScreen from '../../components/common/StackScreen';
 import Text from '../../components/common/Text';
 import GroupPrivacyNotice from '../../components/group/GroupPrivacyNotice';
-import { INVITE_CODE_LENGTH } from '../../domain/groups';
+import { CODE_LENGTH } from '../../domain/codes';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useUserState, useUserStore } from '../../hooks/useUserStore';
@@ -38,7 +38,7 @@ export default function JoinGroupScreen({ navigation }) {
     }
 
     async function handleJoinPress() {
-        const isComplete = inviteCode.length === INVITE_CODE_LENGTH;
+        const isComplete = inviteCode.length === CODE_LENGTH;
         setErrorMessage(isComplete ? null : t('group.codeLength'));
         if (isComplete && (!currentGroup || (await confirmLeaving()))) {
             await join.run();

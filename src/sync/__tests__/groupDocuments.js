@@ -1,17 +1,10 @@
+import { buildGroup } from '../../../dev/seed/serverDocuments';
 import { buildProfile, buildShift } from '../../../dev/testing/factories';
 
 /** Returns the documents of a group that the first of `userIds` owns. Each member has one shift on `date`. */
 export function buildGroupDocuments(userIds, { date, groupId = 'group-1', inviteCode = 'ABCDEF' }) {
-    const mapMembers = (getValue) =>
-        Object.fromEntries(userIds.map((userId, index) => [userId, getValue(userId, index)]));
-    const group = {
-        id: groupId,
-        name: 'Unit 5',
-        ownerId: userIds[0],
-        inviteCode,
-        memberIds: mapMembers(() => true),
-        memberProfiles: mapMembers((userId, index) => ({ displayName: `Intern ${index}`, joinedAt: index })),
-    };
+    const members = userIds.map((id, index) => ({ id, displayName: `Intern ${index}`, joinedAt: index }));
+    const group = buildGroup({ id: groupId, name: 'Unit 5', inviteCode, members });
     return {
         groups: [group],
         profiles: userIds.map((userId) => buildProfile({ userId, groupId })),
