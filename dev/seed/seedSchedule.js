@@ -1,20 +1,8 @@
 // Builds one seeded user's records. A day offset counts from today, so the data looks the same on any date.
-import { DAYS_PER_WEEK, addDaysToDate, isDateInRange } from '../../src/domain/dates';
+import { addDaysToDate, isDateInRange } from '../../src/domain/dates';
+import { buildRotationBlocks, getTemplateBlocks } from '../../src/domain/rotationTemplates';
 import { getShiftEndDate, getShiftInterval } from '../../src/domain/shifts';
 import { buildClockIn, buildRotationBlock, buildShift } from '../testing/factories';
-
-const ROTATION_WEEKS = [
-    ['Internal Medicine', 13],
-    ['Surgery', 13],
-    ['Pediatrics', 13],
-    ['OB-GYN', 13],
-    ['Emergency', 9],
-    ['Anesthesia and ICU', 9],
-    ['Family Medicine', 8],
-    ['Psychiatry', 9],
-    ['Medical specialties', 8],
-    ['Surgical specialties', 9],
-];
 
 /** The unit's repeating roster; null is a day off. Each member starts it at a different index. */
 const ROSTER_CYCLE = ['day', 'night', null, null, 'dayWork', 'day', 'night', null, 'dayWork'];
@@ -25,13 +13,9 @@ const LATE_DEPARTURE_MINUTES = [6, 4, 17, 9];
 const MINUTE_MS = 60_000;
 
 export function buildSeedRotationBlocks(userId, internshipStart) {
-    let nextStartDate = internshipStart;
-    return ROTATION_WEEKS.map(([department, weekCount], order) => {
-        const startDate = nextStartDate;
-        nextStartDate = addDaysToDate(startDate, weekCount * DAYS_PER_WEEK);
-        const endDate = addDaysToDate(nextStartDate, -1);
-        return buildRotationBlock({ id: `${userId}-block-${order}`, userId, department, startDate, endDate, order });
-    });
+    return buildRotationBlocks(getTemplateBlocks('kasrAini'), internshipStart).map((block) =>
+        buildRotationBlock({ ...block, id: `${userId}-block-${block.order}`, userId }),
+    );
 }
 
 /** `cycleIndex` is today's index in the roster cycle. */

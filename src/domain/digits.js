@@ -2,3 +2,9 @@
 export function toWesternDigits(text) {
     return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
+
+/** Returns `NaN` unless `text`, without its outer spaces, is only digits. */
+export function parseWholeNumber(text) {
+    const digits = toWesternDigits(text).trim();
+    return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}

@@ -1,5 +1,6 @@
 import { sortByKey } from './collections';
-import { DAYS_PER_WEEK, countDaysBetween, countDaysInRange, isDateInRange } from './dates';
+import { DAYS_PER_WEEK, addDaysToDate, countDaysBetween, countDaysInRange, isDateInRange } from './dates';
+import { getInternshipYear } from './internship';
 
 export function sortRotationBlocks(blocks) {
     return sortByKey(blocks, (block) => block.startDate);
@@ -28,4 +29,23 @@ export function getRotationProgress(block, date) {
         remainingDayCount: dayCount - dayNumber,
         ratio: dayNumber / dayCount,
     };
+}
+
+/** Returns the earliest other block that shares a date with `block`. */
+export function findOverlappingBlock(block, blocks) {
+    return sortRotationBlocks(blocks).find(
+        (other) => other.id !== block.id && other.startDate <= block.endDate && block.startDate <= other.endDate,
+    );
+}
+
+export function getRotationStatus(block, today) {
+    if (block.endDate < today) {
+        return 'completed';
+    }
+    return block.startDate > today ? 'upcoming' : 'inProgress';
+}
+
+/** The middle date decides, because 52 weeks end before twelve months do and the next block starts in year 1. */
+export function getRotationYear(block, internshipStart) {
+    return getInternshipYear(addDaysToDate(block.startDate, Math.floor(countDaysInRange(block) / 2)), internshipStart);
 }

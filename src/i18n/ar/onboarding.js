@@ -1,1 +1,31 @@
-export const onboarding = {};
+export const onboarding = {
+    progress: '{{stepNumber}} من {{stepCount}}',
+    nameStep: { title: 'أهلًا بك في وردية', message: 'ثلاث خطوات قصيرة ويصبح تقويمك جاهزًا.' },
+    internshipStep: { title: 'بيانات الامتياز', message: 'سنجهّز لك الراوندات، ويمكنك تعديلها.' },
+    rotationsStep: { title: 'راونداتك', noTemplate: 'أضفها الآن، أو لاحقًا من التقويم.' },
+    signedInAs: 'سجّلت الدخول بحساب {{email}}',
+    signOut: 'تسجيل الخروج',
+    finish: 'افتح تقويمي',
+    completed: 'كل شيء جاهز',
+    name: 'اسمك',
+    nameHint: 'يرى زملاؤك هذا الاسم عندما تنضم إلى مجموعتهم.',
+    programme: 'البرنامج',
+    programmes: { kasrAini: 'قصر العيني', ainShams: 'عين شمس', other: 'برنامج آخر' },
+    programmeDetails: {
+        kasrAini: 'مستشفيات جامعة القاهرة',
+        ainShams: 'مستشفيات جامعة عين شمس',
+        other: 'أضف راونداتك بنفسك',
+    },
+    startDate: 'تاريخ البداية',
+    currentYear: 'السنة الحالية',
+    moveStart: {
+        title: 'هل بدأت في {{date}}؟',
+        message: 'سنتك تتبع تاريخ البداية، وبداية {{date}} تعني أنك في السنة {{year}}.',
+        confirm: 'تغيير تاريخ البداية',
+    },
+    allowance: 'رصيد أيام الإجازة',
+    allowanceOfYear: 'أيام إجازة السنة {{year}}',
+    firstDepartment: 'أول راوند',
+    firstDepartmentQuestion: 'ما أول قسم لك؟',
+    profile: { title: 'الملف الشخصي', save: 'حفظ البيانات' },
+};

@@ -1,1 +1,31 @@
-export const onboarding = {};
+export const onboarding = {
+    progress: '{{stepNumber}} of {{stepCount}}',
+    nameStep: { title: 'Welcome to Wardiya', message: 'Three short steps and your calendar is ready.' },
+    internshipStep: { title: 'Your internship', message: 'We’ll draft your rotations. You can change them.' },
+    rotationsStep: { title: 'Your rotations', noTemplate: 'Add them now, or later from the Calendar.' },
+    signedInAs: 'Signed in as {{email}}',
+    signOut: 'Sign out',
+    finish: 'Open my calendar',
+    completed: 'You’re all set',
+    name: 'Your name',
+    nameHint: 'Colleagues see this name when you join their group.',
+    programme: 'Programme',
+    programmes: { kasrAini: 'Kasr Aini', ainShams: 'Ain Shams', other: 'Other' },
+    programmeDetails: {
+        kasrAini: 'Cairo University Hospitals',
+        ainShams: 'Ain Shams University Hospitals',
+        other: 'Add your own rotations',
+    },
+    startDate: 'Start date',
+    currentYear: 'Current year',
+    moveStart: {
+        title: 'Did you start on {{date}}?',
+        message: 'Your year follows your start date, and {{date}} puts you in year {{year}}.',
+        confirm: 'Move start date',
+    },
+    allowance: 'Vacation days allowed',
+    allowanceOfYear: 'Year {{year}} vacation days',
+    firstDepartment: 'Start with',
+    firstDepartmentQuestion: 'Which department is your first?',
+    profile: { title: 'Profile', save: 'Save profile' },
+};

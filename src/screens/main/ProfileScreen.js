@@ -1,3 +1,53 @@
+import Button from '../../components/common/Button';
+import SectionLabel from '../../components/common/SectionLabel';
+import StackScreen from '../../components/common/StackScreen';
+import SyncError from '../../components/common/SyncError';
+import InternshipFields from '../../components/profile/InternshipFields';
+import NameField from '../../components/profile/NameField';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { useRebuildOffer } from '../../hooks/useRebuildOffer';
+import { useToast } from '../../hooks/useToast';
+import { useProfile, useUserState, useUserStore } from '../../hooks/useUserStore';
+import { t } from '../../i18n';
+import { updateProfile, updateProfileAndRebuildRotations } from '../../store/actions/profileActions';
+
 export default function ProfileScreen() {
-    return null;
+    const userStore = useUserStore();
+    const toast = useToast();
+    const profile = useProfile();
+    const blocks = useUserState((state) => state.rotationBlocks);
+    const offerRebuild = useRebuildOffer();
+    const form = useProfileForm(profile);
+    const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+    const save = useAction(
+        form.handleSubmit(async (fields) => {
+            const shouldRebuild = await offerRebuild({ ...profile, blocks }, fields);
+            if (shouldRebuild === undefined) {
+                return;
+            }
+            if (shouldRebuild) {
+                const { undo } = await updateProfileAndRebuildRotations(userStore, fields);
+                toast.show(t('rotations.rebuild.completed'), { undo });
+            } else {
+                await updateProfile(userStore, fields);
+            }
+            leaveScreen();
+        }),
+    );
+
+    return (
+        <StackScreen
+            isModal
+            title={t('onboarding.profile.title')}
+            footer={<Button label={t('onboarding.profile.save')} onPress={() => save.run()} />}
+        >
+            <SyncError recordIds={[profile.id]} />
+            <NameField control={form.control} />
+            <SectionLabel title={t('onboarding.programme')} />
+            <InternshipFields control={form.control} />
+        </StackScreen>
+    );
 }
