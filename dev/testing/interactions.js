@@ -12,16 +12,24 @@ export async function advanceTime(durationMs = SETTLE_TIME_MS) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Presses the one visible control whose label is the string, or matches the pattern, `name`. */
-export async function press(name, role = 'button') {
+/** Returns the one visible control whose label is the string, or matches the pattern, `name`. */
+export function getControl(name, role = 'button') {
     const controls = screen.getAllByLabelText(name).filter((element) => element.props.role === role);
     if (controls.length !== 1) {
         throw new Error(`Expected one element with role ${role} and label ${name}; found ${controls.length}`);
     }
+    return controls[0];
+}
+
+export async function pressElement(element) {
     // The handler's promise is not awaited: it can be waiting for the dialog that the test presses next.
     await act(async () => {
-        fireEvent.press(controls[0]);
+        fireEvent.press(element);
     });
+}
+
+export async function press(name, role) {
+    await pressElement(getControl(name, role));
     await advanceTime();
 }
 
