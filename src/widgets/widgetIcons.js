@@ -1,13 +1,8 @@
-// The Android widget draws SVG text, not components. The shapes are Lucide's (ISC licence), as in the app's chips.
-const SHIFT_ICON_SHAPES = {
-    day: '<circle cx="12" cy="12" r="4"/><path d="M12 2v2M12 20v2M4.93 4.93l1.41 1.41M17.66 17.66l1.41 1.41M2 12h2M20 12h2M6.34 17.66l-1.41 1.41M19.07 4.93l-1.41 1.41"/>',
-    night: '<path d="M12 3a6 6 0 0 0 9 9 9 9 0 1 1-9-9Z"/>',
-    dayWork:
-        '<rect x="2" y="6" width="20" height="14" rx="2"/><path d="M12 11v4M14 13h-4M16 6V4a2 2 0 0 0-2-2h-4a2 2 0 0 0-2 2v2M18 6v14M6 6v14"/>',
-};
+import { CHIP_ICON_PATHS } from '../theme/chipIconPaths';
 
+// The Android widget draws SVG text, not components.
 export function buildShiftIconSvg(type, color) {
-    return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><g fill="none" stroke="${color}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round">${SHIFT_ICON_SHAPES[type]}</g></svg>`;
+    return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><g fill="none" stroke="${color}" stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round"><path d="${CHIP_ICON_PATHS[type]}"/></g></svg>`;
 }
 
 /** The app's mark, as in assets/mark.svg, on a rounded tile. */

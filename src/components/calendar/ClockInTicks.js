@@ -1,17 +1,18 @@
-import { useTheme } from '@shopify/restyle';
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import Text from '../common/Text';
 
 const MAX_TICK_COUNT = 2;
-const ROW_STYLE = { flexDirection: 'row' };
 
-export default function ClockInTicks({ count, size = 11 }) {
-    const { colors } = useTheme();
+/** The ticks are Inter's glyph in both languages, which costs one view where icons would cost several. */
+export default function ClockInTicks({ count, size = 10 }) {
     return (
-        <View style={ROW_STYLE}>
-            {Array.from({ length: Math.min(count, MAX_TICK_COUNT) }, (_, index) => (
-                <Check key={index} size={size} strokeWidth={3} color={colors.success} />
-            ))}
-        </View>
+        <Text
+            fontFamily="Inter_700Bold"
+            fontSize={size}
+            lineHeight={size + 1}
+            color="success"
+            maxFontSizeMultiplier={1}
+        >
+            {'✓'.repeat(Math.min(count, MAX_TICK_COUNT))}
+        </Text>
     );
 }
