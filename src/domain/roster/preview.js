@@ -1,5 +1,12 @@
 import { findRotationBlock } from '../rotations';
-import { buildShiftDraft, findOverlappingShift, isActiveShift, listOverlappingShifts, sortShifts } from '../shifts';
+import {
+    buildShiftDraft,
+    findOverlappingShift,
+    getShiftEndDate,
+    isActiveShift,
+    listOverlappingShifts,
+    sortShifts,
+} from '../shifts';
 import { getLabelKey } from './labels';
 
 /** The choice for a label that the user does not work, stored beside the shift types in `labelTypes`. */
@@ -60,7 +67,7 @@ function classifyItem(item, { savedShifts, vacationDates, newShifts }) {
     if (sameShifts.length > 0) {
         return { status: 'cancelled' };
     }
-    if (vacationDates.has(item.shift.date)) {
+    if (vacationDates.has(item.shift.date) || vacationDates.has(getShiftEndDate(item.shift))) {
         return { status: 'vacation' };
     }
     const otherShift = findOverlappingShift(item.shift, newShifts);

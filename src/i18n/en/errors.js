@@ -31,8 +31,9 @@ export const errors = {
     rosterWorkbookUnreadable: 'This Excel file is damaged or has a password. Open it and save a new .xlsx copy.',
     rosterNotUtf8:
         'The text in this file is not UTF-8. Save it as .xlsx or “CSV UTF-8”, or copy the table and paste it.',
-    rosterEmpty: 'This file is empty. Download it again, or ask for a new copy.',
+    rosterEmpty: 'This roster is empty. Download or copy it again, or ask for a new one.',
     rosterTooLarge: 'This roster is too large (over 2 MB, or 20 MB unpacked). Copy your month into a new file.',
     rosterTooManyRows: 'This roster has more than 5,000 rows. Copy your month into a new file.',
+    clipboardEmpty: 'There is no text to paste. Copy the message or the table first.',
     fileUnreadable: 'The file could not be opened. Download it to this phone and try again.',
 };

@@ -60,6 +60,12 @@ describe('buildPreviewItems', () => {
         expect(buildItems({ vacationDays: [buildVacationDay()] })).toMatchObject([{ status: 'vacation' }]);
     });
 
+    test('flags a night that runs into a vacation day', () => {
+        const entries = [buildEntry({ type: 'night', date: '2027-03-09' })];
+
+        expect(buildItems({ entries, vacationDays: [buildVacationDay()] })).toMatchObject([{ status: 'vacation' }]);
+    });
+
     test.each([
         [{}, []],
         [{ er: NOT_A_SHIFT }, []],
