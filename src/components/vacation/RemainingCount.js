@@ -1,0 +1,18 @@
+import { isolateLeftToRight } from '../../i18n/format';
+import Text from '../common/Text';
+
+const MINUS_SIGN = '\u2212';
+const NEGATIVE_PROPS = { color: 'danger', fontFamily: 'Inter_700Bold' };
+
+export function formatRemainingCount(count) {
+    return count < 0 ? isolateLeftToRight(`${MINUS_SIGN}${-count}`) : String(count);
+}
+
+/** The figure of a balance. A negative one is bold and has a minus sign, so it does not depend on its colour. */
+export default function RemainingCount({ count, ...props }) {
+    return (
+        <Text {...props} {...(count < 0 && NEGATIVE_PROPS)}>
+            {formatRemainingCount(count)}
+        </Text>
+    );
+}
