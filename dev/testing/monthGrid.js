@@ -1,7 +1,9 @@
 // Helpers for the screen tests that pick days on the month grid.
+import { listDatesInRange } from '../../src/domain/dates';
 import { t } from '../../src/i18n';
 import { formatDate } from '../../src/i18n/format';
-import { press } from './interactions';
+import { buildVacationDay } from './factories';
+import { openTab, press } from './interactions';
 import { renderApp } from './renderApp';
 
 export async function pressDays(...dates) {
@@ -21,5 +23,22 @@ export function listShiftSummaries(app) {
     return app
         .listSyncedRecords('shifts')
         .map(({ date, type }) => `${date} ${type}`)
+        .sort();
+}
+
+export async function openVacationTab(options) {
+    const app = await renderApp(options);
+    await openTab(t('common.tabs.Vacation'));
+    return app;
+}
+
+export function buildVacationDays(startDate, endDate, fields) {
+    return listDatesInRange({ startDate, endDate }).map((date) => buildVacationDay({ date, ...fields }));
+}
+
+export function listVacationDates(app) {
+    return app
+        .listSyncedRecords('vacationDays')
+        .map((day) => day.date)
         .sort();
 }
