@@ -24,6 +24,7 @@ export default function Row({
     leading,
     title,
     subtitle,
+    subtitleLineCount,
     value,
     trailing,
     children,
@@ -55,7 +56,11 @@ export default function Row({
                         )}
                     </Box>
                 )}
-                {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+                {Boolean(subtitle) && (
+                    <Text variant="caption" numberOfLines={subtitleLineCount}>
+                        {subtitle}
+                    </Text>
+                )}
                 {children}
             </Box>
             {Boolean(value && subtitle) && <Text color="textSecondary">{value}</Text>}
