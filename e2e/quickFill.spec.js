@@ -14,7 +14,9 @@ function startCountingTaps(page) {
 }
 
 test('enters 20 shifts of three types from the Calendar in at most 25 taps', async ({ openDevice }) => {
-    const page = await openDevice({ user: await createIntern(), now: toLocalDate('2027-03-10') });
+    // A new user's count is the highest, because the first save also offers reminders.
+    const notifications = { permission: 'undetermined' };
+    const page = await openDevice({ user: await createIntern(), now: toLocalDate('2027-03-10'), notifications });
     await page.setViewportSize({ width: 360, height: 640 });
     await startCountingTaps(page);
 
@@ -26,6 +28,7 @@ test('enters 20 shifts of three types from the Calendar in at most 25 taps', asy
     await press(page, t('common.shiftTypes.dayWork'), 'radio');
     await pressDays(page, '2027-03', [3, 9, 14, 18, 23, 31]);
     await press(page, t('quickFill.save', { count: 20 }));
+    await press(page, t('reminders.offer.accept'));
 
     await expect(getControl(page, / March, Day$/)).toHaveCount(7);
     await expect(getControl(page, / March, Night$/)).toHaveCount(7);

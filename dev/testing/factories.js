@@ -1,4 +1,4 @@
-import { toLocalDate } from '../../src/domain/dates';
+import { listDatesInRange, toLocalDate } from '../../src/domain/dates';
 import { PROFILE_DEFAULTS } from '../../src/domain/profile';
 import { getClockInId, getVacationDayId } from '../../src/domain/recordSchemas';
 import { DEFAULT_SHIFT_TIMES, isOvernight } from '../../src/domain/shifts';
@@ -64,6 +64,10 @@ export function buildVacationDay({ userId = TEST_USER_ID, date = TEST_DATE, ...f
         note: '',
         ...fields,
     };
+}
+
+export function buildVacationDays(startDate, endDate, fields) {
+    return listDatesInRange({ startDate, endDate }).map((date) => buildVacationDay({ date, ...fields }));
 }
 
 export function buildRotationBlock(fields) {

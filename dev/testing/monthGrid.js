@@ -1,8 +1,6 @@
 // Helpers for the screen tests that pick days on the month grid.
-import { listDatesInRange } from '../../src/domain/dates';
 import { t } from '../../src/i18n';
 import { formatDate } from '../../src/i18n/format';
-import { buildVacationDay } from './factories';
 import { openTab, press } from './interactions';
 import { renderApp } from './renderApp';
 
@@ -30,10 +28,6 @@ export async function openVacationTab(options) {
     const app = await renderApp(options);
     await openTab(t('common.tabs.Vacation'));
     return app;
-}
-
-export function buildVacationDays(startDate, endDate, fields) {
-    return listDatesInRange({ startDate, endDate }).map((date) => buildVacationDay({ date, ...fields }));
 }
 
 export function listVacationDates(app) {

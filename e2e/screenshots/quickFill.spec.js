@@ -7,7 +7,6 @@ import { buildEmptyScenario, buildSeedScenario, test } from '../support/screensh
 function buildScenario() {
     const { userId } = buildSeedScenario();
     return buildEmptyScenario({
-        profile: { defaultReminderMin: null },
         shifts: [
             buildShift({ userId, date: '2027-01-02' }),
             buildShift({ userId, date: '2027-01-04', type: 'night' }),

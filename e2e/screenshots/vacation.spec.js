@@ -47,9 +47,11 @@ test('adding days with every warning', async ({ page, openScenario, capture }) =
     await capture('07-cancel-shifts');
     await page.evaluate(() => window.wardiya.backend.refuseWrites(true));
     await press(page, t('vacation.saveAndCancel', { count: 2 }));
-    await capture('08-negative-and-refused');
+    await capture('08-negative');
+    await page.getByText(t('errors.syncRefused')).evaluate((element) => element.scrollIntoView());
+    await capture('09-refused-record');
     const title = formatDateRange({ startDate: '2027-01-17', endDate: '2027-01-21' }, 'dayMonthLong');
     await getControl(page, startsWith(title)).click();
     await press(page, t('vacation.remove'));
-    await capture('09-remove');
+    await capture('10-remove');
 });

@@ -5,7 +5,6 @@ import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDialog } from '../../hooks/useDialog';
 import { usePicker } from '../../hooks/usePicker';
-import { useToast } from '../../hooks/useToast';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
 import { formatDate, formatDateRange, formatDepartment, joinDetails, joinList } from '../../i18n/format';
@@ -42,7 +41,6 @@ function buildUntilOptions(firstDate, rotationBlocks) {
 /** The footer while the days to repeat are chosen on the grid. `range` is `null` until one is pressed. */
 export default function RepeatPanel({ range, drafts, updateDrafts, onClose }) {
     const dialog = useDialog();
-    const toast = useToast();
     const { pickDate } = usePicker();
     const rotationBlocks = useUserState((state) => state.rotationBlocks);
     const savedShifts = useUserState((state) => (range ? selectRecordsInRange(state.shifts, range) : []));
@@ -69,7 +67,6 @@ export default function RepeatPanel({ range, drafts, updateDrafts, onClose }) {
         const untilDate = await chooseUntilDate();
         if (untilDate) {
             updateDrafts((current) => repeatPattern(current, { pattern, patternEndDate: range.endDate, untilDate }));
-            toast.show(t('quickFill.repeated', { date: formatDate(untilDate) }));
             onClose();
         }
     });

@@ -18,7 +18,7 @@ function getHintKey(range) {
     if (!range) {
         return 'vacation.pickFirstDay';
     }
-    return range.isComplete ? 'vacation.pickAgain' : 'vacation.pickLastDay';
+    return range.isComplete ? 'vacation.reviewDays' : 'vacation.pickLastDay';
 }
 
 /** The month grid, and two rows for dates that are months away. `vacationForm` is the result of `useVacationForm`. */

@@ -19,16 +19,23 @@ function EntryRow({ entry, internshipYear, onPress }) {
     const yearCount = countDaysInYear(entry.days, internshipYear, internshipStart);
 
     return (
-        <Row
-            leading={<ShiftChip type="vacation" isTile />}
-            title={formatDateRange(entry, 'dayMonthLong')}
-            subtitle={entry.note || formatWeekdays(entry)}
-            value={t(yearCount === count ? 'common.dayCount' : 'vacation.partialDayCount', { count, yearCount })}
-            paddingVertical="m"
-            onPress={() => onPress(entry)}
-        >
-            <SyncError recordIds={entry.days.map((day) => day.id)} />
-        </Row>
+        <>
+            <Row
+                leading={<ShiftChip type="vacation" isTile />}
+                title={formatDateRange(entry, 'dayMonthLong')}
+                subtitle={entry.note || formatWeekdays(entry)}
+                value={t(yearCount === count ? 'common.dayCount' : 'vacation.partialDayCount', { count, yearCount })}
+                subtitleLineCount={2}
+                paddingVertical="m"
+                onPress={() => onPress(entry)}
+            />
+            <SyncError
+                recordIds={entry.days.map((day) => day.id)}
+                marginTop="none"
+                paddingHorizontal="l"
+                paddingBottom="m"
+            />
+        </>
     );
 }
 

@@ -15,7 +15,7 @@ function BalanceLine({ balance: { internshipYear, chargedCount, remainingCount }
         t('common.internshipYear', { year: internshipYear }),
         t('common.dayCount', { count: chargedCount }),
     );
-    const balanceLabel = t('vacation.newBalance');
+    const balanceLabel = t(remainingCount < 0 ? 'vacation.negativeBalance' : 'vacation.newBalance');
     return (
         <Box
             accessible

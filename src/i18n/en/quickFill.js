@@ -30,7 +30,6 @@ export const quickFill = {
     untilMonthEnd: 'The end of the month',
     untilDate: 'Another date',
     untilDateHint: 'Up to a year ahead',
-    repeated: 'Repeated until {{date}}. Check the days, then save.',
     import: 'Import',
     unsavedTitle_one: 'You have {{count}} unsaved shift',
     unsavedTitle_other: 'You have {{count}} unsaved shifts',

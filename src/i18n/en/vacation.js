@@ -17,7 +17,7 @@ export const vacation = {
     editTitle: 'Edit vacation',
     pickFirstDay: 'Tap your first day off',
     pickLastDay: 'Tap the last day, or save this one',
-    pickAgain: 'Tap a day to start again',
+    reviewDays: 'Check the days below, then save',
     startDate: 'First day',
     endDate: 'Last day',
     chooseDate: 'Choose',
@@ -25,6 +25,7 @@ export const vacation = {
     chargedDates: 'Days that count',
     untickHint: 'Untick a day that is not leave, such as a Friday or a public holiday.',
     newBalance: 'New balance',
+    negativeBalance: 'Over allowance',
     rangeErrors: {
         endsBeforeStart: 'The last day is before the first day. Change one of them.',
         beforeInternship: 'Your internship starts on {{date}}. Choose days from then on.',

@@ -87,15 +87,15 @@ export default function VacationEditorScreen({ navigation, route }) {
         >
             <VacationRangePicker initialDate={entry?.startDate ?? date} vacationForm={vacationForm} />
             {preview && <VacationWarnings preview={preview} conflictingShifts={conflictingShifts} />}
+            {preview && <ChargedDates preview={preview} onToggle={toggleDate} />}
             <FormTextField
                 control={form.control}
                 name="note"
                 label={t('vacation.note')}
                 placeholder={t('shifts.notePlaceholder')}
                 characterLimit={MAX_NOTE_LENGTH}
-                returnKeyType="done"
+                multiline
             />
-            {preview && <ChargedDates preview={preview} onToggle={toggleDate} />}
         </StackScreen>
     );
 }

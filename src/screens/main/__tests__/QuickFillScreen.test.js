@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildRotationBlock, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
 import { press } from '../../../../dev/testing/interactions';
 import { listShiftSummaries, openQuickFill, pressDays } from '../../../../dev/testing/monthGrid';
+import { t } from '../../../i18n';
 
 test('disables Save until a day is pressed', async () => {
     await openQuickFill();
@@ -79,13 +80,22 @@ test('opens the Calendar on the filled month', async () => {
 });
 
 test('removes the whole batch with one Undo', async () => {
-    const app = await openQuickFill({ profile: { defaultReminderMin: null } });
+    const app = await openQuickFill();
     await pressDays('2027-03-15', '2027-03-16');
     await press('Save 2 shifts');
 
     await press('Undo');
 
     expect(app.listSyncedRecords('shifts')).toEqual([]);
+});
+
+test('offers reminders after the first save', async () => {
+    await openQuickFill({ notifications: { permission: 'undetermined' } });
+    await pressDays('2027-03-15');
+
+    await press('Save 1 shift');
+
+    expect(screen.getByText(t('reminders.offer.title'))).toBeOnTheScreen();
 });
 
 test('keeps the days when storage fails', async () => {
@@ -109,10 +119,7 @@ test('asks before closing with unsaved days', async () => {
 });
 
 describe('a day that overlaps a saved shift', () => {
-    const options = {
-        profile: { defaultReminderMin: null },
-        shifts: [buildShift({ date: '2027-03-15', type: 'dayWork' })],
-    };
+    const options = { shifts: [buildShift({ date: '2027-03-15', type: 'dayWork' })] };
 
     test('is flagged on its cell and explained', async () => {
         await openQuickFill(options);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildShift, buildVacationDay } from '../../../../dev/testing/factories';
+import { buildShift, buildVacationDay, buildVacationDays } from '../../../../dev/testing/factories';
 import { pickValue, press, typeText } from '../../../../dev/testing/interactions';
-import { buildVacationDays, listVacationDates, openVacationTab, pressDays } from '../../../../dev/testing/monthGrid';
+import { listVacationDates, openVacationTab, pressDays } from '../../../../dev/testing/monthGrid';
 
 test('shows the full allowance and the empty state without days off', async () => {
     await openVacationTab();
@@ -49,7 +49,7 @@ test('shows how many days of an entry across both years belong to the visible on
     expect(screen.getByText('2 of 4 days')).toBeOnTheScreen();
 });
 
-test('shows a refused record on its row', async () => {
+test('shows a refused record under its row', async () => {
     const app = await openVacationTab();
     app.backend.refuseWrites(true);
     await press('Add days');
@@ -57,7 +57,7 @@ test('shows a refused record on its row', async () => {
 
     await press('Save 1 day');
 
-    expect(screen.getByLabelText(/^15 March/)).toHaveTextContent(/the server did not accept it/);
+    expect(screen.getByText('Saved on this phone, but the server did not accept it.')).toBeOnTheScreen();
 });
 
 describe('a saved entry', () => {
