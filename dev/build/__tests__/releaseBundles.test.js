@@ -2,15 +2,15 @@ import fs from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
+import { DARK_WIDGET_COLORS, LIGHT_WIDGET_COLORS } from '../../../src/widgets/widgetColors';
+import { getWidgetContent } from '../../../src/widgets/widgetContent';
 import { PROJECT_ID } from '../../emulators/constants';
+import { getPorts } from '../../ports';
 import { FAKE_PUSH_TOKEN } from '../../standIns/push';
 import { listIosWidgetNodes, loadIosWidgetLayout } from '../../testing/iosWidgetRuntime';
 import { buildSnapshotForState, WIDGET_NOW } from '../../testing/widgetCases';
 import { TEST_LOGINS } from '../../testLogins';
-import { getPorts } from '../../ports';
-import { DARK_WIDGET_COLORS, LIGHT_WIDGET_COLORS } from '../../../src/widgets/widgetColors';
-import { getWidgetContent } from '../../../src/widgets/widgetContent';
-import { BUILD_TIMEOUT_MS, createTemporaryDirectory, runExpo } from '../runExpo';
+import { BUILD_TIMEOUT_MS, createTemporaryDirectory, PROJECT_ROOT, runExpo } from '../runExpo';
 
 const RELEASE_SETTINGS = {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'release-api-key',
@@ -18,6 +18,8 @@ const RELEASE_SETTINGS = {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'release-project',
     EXPO_PUBLIC_FIREBASE_APP_ID: 'release-app-id',
 };
+// Metro caches modules with the settings inlined, so this export must not share a real build's cache.
+const METRO_CACHE_DIRECTORY = path.join(PROJECT_ROOT, '.cache/release-bundle-test');
 
 let outputDirectory;
 
@@ -36,9 +38,10 @@ function listOccurringTexts(code, texts) {
 
 beforeAll(() => {
     outputDirectory = createTemporaryDirectory('export');
+    fs.mkdirSync(METRO_CACHE_DIRECTORY, { recursive: true });
     const platformArgs = ['--platform', 'ios', '--platform', 'android'];
     runExpo(['export', ...platformArgs, '--no-bytecode', '--source-maps', '--output-dir', outputDirectory], {
-        env: RELEASE_SETTINGS,
+        env: { ...RELEASE_SETTINGS, TMPDIR: METRO_CACHE_DIRECTORY },
     });
 }, BUILD_TIMEOUT_MS);
 
@@ -86,14 +89,17 @@ describe.each([
     });
 });
 
+/** Babel compiles the layout to a string literal, which is found by the widget family that it names. */
+function extractIosLayoutSource(code) {
+    const [literal] = code.match(/([`"'])function\((?:\\.|(?!\1).)*?systemSmall(?:\\.|(?!\1).)*\1/s);
+    return vm.runInNewContext(literal);
+}
+
 // The release transform differs from Jest's, and a Babel helper in the layout would fail only on a phone.
 test(
     "the iOS widget layout in the release bundle runs in the extension's runtime",
     () => {
-        const [layoutLiteral] = readBundle('ios').code.match(
-            /([`"'])function\((?:\\.|(?!\1).)*?systemSmall(?:\\.|(?!\1).)*\1/s,
-        );
-        const renderLayout = loadIosWidgetLayout(vm.runInNewContext(layoutLiteral));
+        const renderLayout = loadIosWidgetLayout(extractIosLayoutSource(readBundle('ios').code));
         const props = {
             content: getWidgetContent(buildSnapshotForState('onDuty'), WIDGET_NOW),
             palettes: { light: LIGHT_WIDGET_COLORS, dark: DARK_WIDGET_COLORS },
