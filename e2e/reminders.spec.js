@@ -73,6 +73,7 @@ test('the device token is stored from sign-in to sign-out', async ({ openDevice 
 
     await press(page, 'Settings');
     await press(page, 'Sign out');
+    await getControl(page.getByRole('dialog'), 'Sign out').click();
 
     await expect.poll(listTokens).toEqual([]);
 });
