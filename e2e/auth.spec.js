@@ -53,8 +53,9 @@ test('creates an account and opens onboarding', async ({ openDevice }) => {
 test('signs in with the e-mailed code', async ({ openDevice }) => {
     const { email } = await createIntern();
     const page = await openDevice();
+    const code = await requestCode(page, email);
 
-    await typeText(page, t('auth.code.label'), await requestCode(page, email));
+    await page.keyboard.type(code);
 
     await expect(getCalendarTab(page)).toBeVisible();
 });

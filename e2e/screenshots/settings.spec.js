@@ -4,10 +4,7 @@ import { getControl, pickValue, press, startsWith } from '../support/controls';
 import { buildEmptyScenario, test } from '../support/screenshotTest';
 
 function scrollToEnd(page) {
-    return page
-        .getByText(t('settings.version', { version: '' }))
-        .last()
-        .scrollIntoViewIfNeeded();
+    return getControl(page, t('account.deletion.title')).scrollIntoViewIfNeeded();
 }
 
 test('settings and its pages', async ({ page, openScenario, capture }) => {
@@ -46,7 +43,7 @@ test('a long name, a refused change and no network', async ({ page, openScenario
     await press(page, t('settings.weekdays.monday'), 'radio');
     await capture('10-refused-profile');
     await page.evaluate(() => window.wardiya.services.network.setOnline(false));
-    await getControl(page, t('account.signOut.action')).scrollIntoViewIfNeeded();
+    await scrollToEnd(page);
     await capture('11-refused-offline');
     await press(page, t('account.signOut.action'));
     await capture('12-sign-out-pending');

@@ -10,8 +10,8 @@ import Text from './Text';
 
 const NUMERIC_PROPS = { inputMode: 'numeric', autoComplete: 'one-time-code', textContentType: 'oneTimeCode' };
 const ALPHANUMERIC_PROPS = { keyboardType: 'ascii-capable', autoComplete: 'off', autoCapitalize: 'characters' };
-// iOS sends no touches to a view whose opacity is below 0.01. The tiny font makes any tap land after the last character.
-const INPUT_STYLE = { opacity: 0.02, color: 'transparent', fontSize: 1, outlineStyle: 'solid', outlineWidth: 0 };
+// iOS sends no touches to a view whose opacity is below 0.01.
+const INPUT_STYLE = { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 };
 
 /**
  * One box per character, under a transparent TextInput that provides the keyboard, paste and autofill.
@@ -55,6 +55,8 @@ export default function CodeField({ label, value, onChangeText, isNumeric = fals
                 <TextInput
                     aria-label={label}
                     value={value}
+                    // The text is invisible, so a tap must not move the cursor into it.
+                    selection={{ start: value.length, end: value.length }}
                     onChangeText={handleChangeText}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}

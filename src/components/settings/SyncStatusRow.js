@@ -61,6 +61,7 @@ export default function SyncStatusRow() {
             color={status === 'refused' ? 'danger' : 'textPrimary'}
             title={t(`settings.sync.statuses.${status}`)}
             subtitle={formatLastSync(lastSyncedAt, today)}
+            alignItems={status === 'synced' ? 'center' : 'flex-start'}
             paddingVertical="m"
         >
             {queuedCount > 0 && <Text variant="caption">{t('settings.sync.pending', { count: queuedCount })}</Text>}

@@ -41,7 +41,7 @@ export const account = {
     },
     privacy: {
         title: 'الخصوصية',
-        headline: 'ملاحظاتك تبقى خاصة',
+        headline: 'زملاؤك لا يرون ملاحظاتك',
         summary: 'لا إعلانات، ولا تتبّع، ولا تقارير إلى مستشفاك.',
         stored: {
             title: 'ما نحفظه',

@@ -36,7 +36,7 @@ export const account = {
     },
     privacy: {
         title: 'Privacy',
-        headline: 'Your notes stay private',
+        headline: 'Colleagues never see your notes',
         summary: 'No ads, no tracking, and no reports to your hospital.',
         stored: {
             title: 'What is stored',

@@ -13,7 +13,7 @@ export const auth = {
     backToSignIn: 'Back to sign in',
     newHere: 'New here?',
     code: {
-        hint: 'We’ll e-mail you a 6-digit code. No password needed.',
+        hint: 'We’ll e-mail you a 6-digit code.',
         send: 'Send code',
         label: '6-digit code',
         lifetime: 'Valid for 10 minutes.',
@@ -22,7 +22,7 @@ export const auth = {
     },
     createAccount: {
         title: 'Create an account',
-        message: 'An account keeps your schedule safe when you change phones, and lets you join your colleagues.',
+        message: 'Keep your schedule when you change phones, and see who is on duty with you.',
         submit: 'Create account',
     },
     forgotPassword: {
@@ -42,7 +42,7 @@ export const auth = {
         saved: 'Password saved',
     },
     profileCheck: {
-        checking: 'Getting your schedule',
+        checking: 'Opening your account',
         offline: {
             title: 'Can’t reach your account',
             message: 'The first sign-in on a phone needs a connection. After that, Wardiya works offline.',

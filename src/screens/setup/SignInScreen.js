@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import BrandHeader from '../../components/auth/BrandHeader';
 import CodeEntry from '../../components/auth/CodeEntry';
+import CreateAccountLink from '../../components/auth/CreateAccountLink';
 import EmailField from '../../components/auth/EmailField';
 import PasswordField from '../../components/auth/PasswordField';
 import SubmitFooter from '../../components/auth/SubmitFooter';
@@ -11,7 +12,6 @@ import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
 import SegmentedControl from '../../components/common/SegmentedControl';
-import Text from '../../components/common/Text';
 import { CODE_LENGTH } from '../../domain/codes';
 import { emailFormSchema, signInFormSchema } from '../../domain/credentials';
 import { useCodeSignIn } from '../../hooks/useCodeSignIn';
@@ -36,10 +36,19 @@ export default function SignInScreen({ navigation }) {
     const submitEmail = form.handleSubmit(() => request.run(codeSignIn.requestCode));
     const submitCode = (code) => request.run(() => codeSignIn.verifyCode(code));
 
-    function handleMethodChange(newMethod) {
-        setMethod(newMethod);
+    function clearErrors() {
         form.clearErrors();
         request.clearError();
+    }
+
+    function openScreen(routeName) {
+        clearErrors();
+        navigation.navigate(routeName);
+    }
+
+    function handleMethodChange(newMethod) {
+        clearErrors();
+        setMethod(newMethod);
     }
 
     function handleCodeChange(code) {
@@ -64,18 +73,7 @@ export default function SignInScreen({ navigation }) {
     const footer = (
         <>
             <SubmitFooter request={request} {...buttonProps} />
-            <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="center">
-                <Text fontSize={14} color="textSecondary">
-                    {t('auth.newHere')}
-                </Text>
-                <Button
-                    label={t('auth.createAccount.title')}
-                    variant="text"
-                    isCompact
-                    paddingHorizontal="xs"
-                    onPress={() => navigation.navigate('CreateAccount')}
-                />
-            </Box>
+            <CreateAccountLink onPress={() => openScreen('CreateAccount')} />
         </>
     );
 
@@ -105,7 +103,7 @@ export default function SignInScreen({ navigation }) {
                             isCompact
                             alignSelf="flex-end"
                             paddingHorizontal="none"
-                            onPress={() => navigation.navigate('ForgotPassword')}
+                            onPress={() => openScreen('ForgotPassword')}
                         />
                     </Box>
                 )}

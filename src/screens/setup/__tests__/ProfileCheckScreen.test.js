@@ -22,7 +22,7 @@ async function signInWithUnreadableStorage() {
 test('shows progress while the server has not answered', async () => {
     await renderWithHangingBackend();
 
-    expect(screen.getByText('Getting your schedule')).toBeOnTheScreen();
+    expect(screen.getByText('Opening your account')).toBeOnTheScreen();
 });
 
 test('shows the retry state after the connection timeout', async () => {
@@ -39,7 +39,7 @@ test('checks again when Try again is pressed', async () => {
 
     await press('Try again');
 
-    expect(screen.getByText('Getting your schedule')).toBeOnTheScreen();
+    expect(screen.getByText('Opening your account')).toBeOnTheScreen();
 });
 
 test('leaves the retry state when the server answers late', async () => {
