@@ -27,7 +27,7 @@ export default function PasswordField({ isNew = false, ...props }) {
                     variant="plain"
                     label={t(isVisible ? 'auth.hidePassword' : 'auth.showPassword')}
                     onPress={() => setIsVisible(!isVisible)}
-                    marginEnd="xs"
+                    marginHorizontal="xs"
                 />
             }
             {...props}

@@ -66,7 +66,7 @@ export default function TextField({
                 )}
             </Box>
             <Box
-                flexDirection="row"
+                flexDirection={isLeftToRight && isRightToLeft() ? 'row-reverse' : 'row'}
                 alignItems="center"
                 borderRadius="control"
                 borderWidth={1}
