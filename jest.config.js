@@ -36,6 +36,11 @@ function createNativeProject(platform) {
         testMatch: ['<rootDir>/src/{components,context,hooks,navigation,screens,services,widgets}/**/*.test.js'],
         testPathIgnorePatterns: [EMULATOR_TEST_PATTERN, `\\.${otherPlatform}\\.test\\.js$`],
         resolver: 'react-native-worklets/jest/resolver.js',
+        // Metro bundles this component's source. Babel does not find the worklets in the CommonJS build that Jest picks.
+        moduleNameMapper: {
+            '^react-native-gesture-handler/ReanimatedSwipeable$':
+                'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        },
         transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: [`/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`],
         setupFilesAfterEnv: ['<rootDir>/dev/testing/setupCommon.js', '<rootDir>/dev/testing/setupNative.js'],

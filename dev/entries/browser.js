@@ -1,3 +1,6 @@
+// This import comes first because it sets I18nManager.isRTL, which libraries read as they load.
+import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { use } from 'react';
@@ -9,7 +12,6 @@ import { createFirebaseServices } from '../../src/services/firebase/firebaseServ
 import { createLocalization } from '../../src/services/localization';
 import HomeScreenPanel from '../preview/HomeScreenPanel';
 import { createBrowserFileService } from '../standIns/browserFiles';
-import { createBrowserLayoutDirection } from '../standIns/browserLayoutDirection';
 import { createBrowserNetwork } from '../standIns/browserNetwork';
 import { createBrowserSharing } from '../standIns/browserSharing';
 import { createScenario } from '../standIns/createScenario';
