@@ -1,5 +1,5 @@
 // The functions that take a range also need the shifts and clock-ins of the day before it and the day after it.
-import { addDaysToDate, groupByDate, isDateInRange } from './dates';
+import { addDaysToDate, groupByDate, isDateInRange, toTimeKey } from './dates';
 import { getShiftEndDate, isActiveShift, isOvernight, sortShifts } from './shifts';
 
 const EXPECTED_CLOCK_INS_PER_DATE = 2;
@@ -8,8 +8,16 @@ function startsBeforeNoon(shift) {
     return shift.start < '12:00';
 }
 
-function getSlotKey({ date, slot }) {
+export function getSlotKey({ date, slot }) {
     return `${date} ${slot}`;
+}
+
+export function getClockInTime(clockIn) {
+    return toTimeKey(clockIn.loggedAt);
+}
+
+export function findClockIn(clockIns, { date, slot }) {
+    return clockIns.find((clockIn) => clockIn.date === date && clockIn.slot === slot);
 }
 
 export function groupActiveShiftsByDate(shifts) {
