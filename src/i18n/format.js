@@ -77,6 +77,10 @@ export function formatHours(hours) {
     return t('common.hours', { hours: Math.round(hours * 10) / 10 });
 }
 
+export function formatPercentage(ratio) {
+    return isolateLeftToRight(`${Math.round(ratio * 100)}%`);
+}
+
 export function formatShiftType(type) {
     return t(`common.shiftTypes.${type}`);
 }

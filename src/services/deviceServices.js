@@ -17,10 +17,12 @@ import { createPickers } from './pickers';
 import { createPushService } from './push';
 import { createSharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
+import { installWebCrypto } from './webCrypto';
 import { createWidget } from './widget';
 
 /** Returns the real adapters. `configureSdk` receives the Firebase SDK instances before their first use. */
 export function createDeviceServices({ firebaseConfig, configureSdk }) {
+    installWebCrypto();
     const network = createNetwork();
     return {
         ...createFirebaseServices({

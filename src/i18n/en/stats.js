@@ -1,1 +1,17 @@
-export const stats = {};
+export const stats = {
+    backToThisMonth: 'Back to this month',
+    totalShifts: 'Total shifts',
+    completed: 'Completed',
+    upcoming: 'Upcoming',
+    byType: 'By type',
+    shiftCount_one: '{{count}} shift',
+    shiftCount_other: '{{count}} shifts',
+    attendanceRate: 'Attendance rate',
+    dueSoFar_one: '{{loggedSlotCount}} of {{count}} clock-in due so far',
+    dueSoFar_other: '{{loggedSlotCount}} of {{count}} clock-ins due so far',
+    noneDue: 'No clock-ins are due yet',
+    missedSlot: { morning: 'Missed {{date}}, morning', evening: 'Missed {{date}}, evening' },
+    emptyTitle: 'No shifts this month',
+    emptyMessage: 'Add your shifts to see your totals, hours and attendance rate.',
+    addShifts: 'Add shifts',
+};
