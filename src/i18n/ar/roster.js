@@ -5,7 +5,7 @@ export const roster = {
     chooseFile: 'اختيار ملف',
     fileRefused: 'لم يتم استيراد الملف',
     textLabel: 'أو الصق رسالة أو جدولًا',
-    textPlaceholder: '1/2 نهاري\n2/2 سهر\n4/2 صباحي',
+    textPlaceholder: 'مثال:\n1/2 نهاري\n2/2 سهر\n4/2 صباحي',
     paste: 'لصق النص المنسوخ',
     readText: 'البحث عن وردياتي',
     privacy: 'يُقرأ الجدول على هذا الهاتف، ولا يُحفظ منه إلا وردياتك.',

@@ -5,7 +5,7 @@ export const roster = {
     chooseFile: 'Choose a file',
     fileRefused: 'That file was not imported',
     textLabel: 'Or paste a message or a table',
-    textPlaceholder: '1/2 Day\n2/2 Night\n4/2 Day work',
+    textPlaceholder: 'For example:\n1/2 Day\n2/2 Night\n4/2 Day work',
     paste: 'Paste from clipboard',
     readText: 'Find my shifts',
     privacy: 'The roster is read on this phone, and only your own shifts are kept.',
