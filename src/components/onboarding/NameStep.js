@@ -9,6 +9,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Text from '../common/Text';
 import NameField from '../profile/NameField';
+import FeatureList from './FeatureList';
 import StepHeading from './StepHeading';
 import StepScreen from './StepScreen';
 
@@ -29,12 +30,13 @@ export default function NameStep({ form, onComplete }) {
             <Card marginTop="xs">
                 <NameField control={form.control} isInset returnKeyType="next" onSubmitEditing={submit.run} />
             </Card>
+            <FeatureList />
             <Box flexGrow={1} alignItems="center" justifyContent="flex-end">
                 <Text variant="caption" textAlign="center">
-                    {t('onboarding.signedInAs', { email: isolateLeftToRight(email) })}
+                    {t('account.signedInAs', { email: isolateLeftToRight(email) })}
                 </Text>
                 <Button
-                    label={t('onboarding.signOut')}
+                    label={t('account.signOut.action')}
                     variant="text"
                     isCompact
                     isLoading={signOut.isRunning}

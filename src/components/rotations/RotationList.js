@@ -20,6 +20,7 @@ import { buildListItems } from './listItems';
 // A template's ten blocks and two headings fit in the first render.
 const INITIAL_ITEM_COUNT = 16;
 const DRAG_ACTIVATION_DISTANCE = 4;
+const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 /** The blocks of `plan` by year, reorderable by drag or menu. Other props go to the FlatList. */
 export default function RotationList({ plan, onBlockPress, bottomInset = 0, ...listProps }) {
@@ -97,6 +98,8 @@ export default function RotationList({ plan, onBlockPress, bottomInset = 0, ...l
             renderItem={renderItem}
             onReorder={drop.run}
             panGesture={panGesture}
+            cellAnimations={DRAGGED_CELL_STYLE}
+            shouldUpdateActiveItem
             initialNumToRender={INITIAL_ITEM_COUNT}
             contentContainerStyle={{
                 flexGrow: 1,

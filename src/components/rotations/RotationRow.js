@@ -3,7 +3,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { findOverlappingBlock, findRotationBlock, getRotationStatus } from '../../domain/rotations';
 import { useToday } from '../../hooks/useClock';
@@ -21,6 +21,8 @@ import SyncError from '../common/SyncError';
 import Text from '../common/Text';
 
 const HANDLE_DRAG_DELAY_MS = 200;
+// A badge is no taller than the title's line, so that it does not change the row's height.
+const BADGE_STYLE = { paddingHorizontal: 8, paddingVertical: 2 };
 const STATUS_ICONS = {
     completed: { icon: CircleCheck, color: 'success' },
     inProgress: { icon: CircleDot, color: 'textPrimary' },
@@ -32,6 +34,7 @@ export default function RotationRow({ block, blocks, onPress, onMenuPress }) {
     const { haptics } = useServices();
     const today = useToday();
     const startDrag = useReorderableDrag();
+    const isDragged = useIsActive();
     const isRefused = useUserState((state) => Boolean(state.syncErrors[block.id]));
 
     const department = formatDepartment(block.department);
@@ -59,7 +62,12 @@ export default function RotationRow({ block, blocks, onPress, onMenuPress }) {
     }
 
     return (
-        <Box flexDirection="row" alignItems="center" paddingEnd="xs">
+        <Box
+            flexDirection="row"
+            alignItems="center"
+            paddingEnd="xs"
+            backgroundColor={isDragged ? 'primaryContainer' : 'surface'}
+        >
             <Row
                 label={label}
                 leading={<Icon {...STATUS_ICONS[status]} />}
@@ -73,8 +81,8 @@ export default function RotationRow({ block, blocks, onPress, onMenuPress }) {
                     <Text variant="bodyStrong" flexShrink={1}>
                         {department}
                     </Text>
-                    {isCurrent && <Badge label={t('common.now')} tone="info" paddingHorizontal="s" />}
-                    {isEdited && <Badge label={t('common.edited')} paddingHorizontal="s" />}
+                    {isCurrent && <Badge label={t('common.now')} tone="info" style={BADGE_STYLE} />}
+                    {isEdited && <Badge label={t('common.edited')} style={BADGE_STYLE} />}
                 </Box>
                 <Text variant="caption">{joinDetails(dates, length)}</Text>
                 {overlappingBlock && (

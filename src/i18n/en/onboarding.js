@@ -1,14 +1,18 @@
 export const onboarding = {
     progress: '{{stepNumber}} of {{stepCount}}',
-    nameStep: { title: 'Welcome to Wardiya', message: 'Three short steps and your calendar is ready.' },
+    nameStep: { title: 'Welcome to Wardiya', message: 'Set up your calendar in three steps.' },
     internshipStep: { title: 'Your internship', message: 'We’ll draft your rotations. You can change them.' },
     rotationsStep: { title: 'Your rotations', noTemplate: 'Add them now, or later from the Calendar.' },
-    signedInAs: 'Signed in as {{email}}',
-    signOut: 'Sign out',
+    features: {
+        shifts: 'Log a shift in seconds, online or not',
+        clockIns: 'Count your fingerprint clock-ins',
+        vacation: 'Keep track of your days off',
+        colleagues: 'See who is on duty with you',
+    },
     finish: 'Open my calendar',
     completed: 'You’re all set',
     name: 'Your name',
-    nameHint: 'Colleagues see this name when you join their group.',
+    nameHint: 'Colleagues in your group see this name.',
     programme: 'Programme',
     programmes: { kasrAini: 'Kasr Aini', ainShams: 'Ain Shams', other: 'Other' },
     programmeDetails: {
@@ -26,6 +30,6 @@ export const onboarding = {
     allowance: 'Vacation days allowed',
     allowanceOfYear: 'Year {{year}} vacation days',
     firstDepartment: 'Start with',
-    firstDepartmentQuestion: 'Which department is your first?',
+    firstDepartmentQuestion: 'Your first department',
     profile: { title: 'Profile', save: 'Save profile' },
 };
