@@ -27,9 +27,7 @@ const PERMISSION_BADGES = {
 };
 
 function formatLead(reminderMin) {
-    return reminderMin === null
-        ? t('common.reminderLeads.off')
-        : t('reminders.settings.leadBefore', { lead: t(`common.reminderLeads.${reminderMin}`) });
+    return t(`reminders.settings.leads.${reminderMin ?? 'off'}`);
 }
 
 /** The reminders card of Settings. */

@@ -22,7 +22,7 @@ export const reminders = {
         exactAlarmsHint: 'Allow “Alarms & reminders”, or one can be an hour late',
         defaultReminder: 'Default reminder',
         defaultReminderHint: 'For the shifts that you add from now on.',
-        leadBefore: '{{lead}} before',
+        leads: { off: 'Off', 30: '30 min before', 60: '1 h before', 120: '2 h before', 720: '12 h before' },
         clockIns: 'Clock-in reminders',
         clockInsHint: 'When a shift starts and ends',
     },
