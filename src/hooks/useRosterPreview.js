@@ -12,6 +12,12 @@ function getEntryRange(entries, monthKey) {
     return dates.length > 0 ? { startDate: dates[0], endDate: dates.at(-1) } : getMonthRange(monthKey);
 }
 
+/** A line without a name or a date is usually a greeting or a signature, so it goes last. */
+function sortUnparsedRows(rows) {
+    const isProse = (row) => row.name === null && row.reason === 'missingDate';
+    return [...rows.filter((row) => !isProse(row)), ...rows.filter(isProse)];
+}
+
 /** Compares the shifts of `name` in the parsed `roster` with the user's records, and holds the user's selection. */
 export function useRosterPreview({ roster, name, monthKey }) {
     const profile = useProfile();
@@ -22,7 +28,10 @@ export function useRosterPreview({ roster, name, monthKey }) {
 
     const { entries, unparsedRows } = useMemo(() => {
         const isOwn = (row) => row.name === null || row.name === name || aliases.includes(row.name);
-        return { entries: roster.entries.filter(isOwn), unparsedRows: roster.unparsedRows.filter(isOwn) };
+        return {
+            entries: roster.entries.filter(isOwn),
+            unparsedRows: sortUnparsedRows(roster.unparsedRows.filter(isOwn)),
+        };
     }, [roster, name, aliases]);
     const similarNames = useMemo(() => (name ? listSimilarNames(roster.names, name) : []), [roster, name]);
 

@@ -15,7 +15,10 @@ const WARNING_ICONS = { clash: TriangleAlert, rosterClash: TriangleAlert, vacati
 
 function formatWarning({ status, replacedShifts, otherShift }) {
     const shifts = otherShift ? [otherShift] : replacedShifts;
-    const descriptions = shifts.map((shift) => `${formatShiftType(shift.type)} ${formatTimeRange(shift)}`);
+    // The word joiner keeps a range of times on one line.
+    const descriptions = shifts.map(
+        (shift) => `${formatShiftType(shift.type)} ${formatTimeRange(shift).replace('–', '–\u2060')}`,
+    );
     return t(`roster.warnings.${status}`, { shifts: joinList(descriptions) });
 }
 
@@ -28,10 +31,11 @@ export default function PreviewShiftRow({ item, monthKey, isSelected, onToggle }
     const checkboxProps = { role: 'checkbox', isChecked: isSelected, onPress: () => onToggle(item) };
 
     if (WARNING_ICONS[status]) {
+        const isTimeChange = item.replacedShifts.some((savedShift) => savedShift.type === shift.type);
         return (
             <ChoiceRow
                 icon={WARNING_ICONS[status]}
-                title={joinDetails(date, type)}
+                title={joinDetails(date, type, isTimeChange && times)}
                 subtitle={formatWarning(item)}
                 {...checkboxProps}
             />

@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
 import Row from '../common/Row';
 import Text from '../common/Text';
+import { isolateText } from './formatRoster';
 
 /** `row` is an element of `parseRoster`'s `unparsedRows`. */
 export default function UnparsedRow({ row: { text, reason, conflictingDate } }) {
@@ -13,7 +14,7 @@ export default function UnparsedRow({ row: { text, reason, conflictingDate } }) 
     };
     return (
         <Row accessible icon={TextSearch}>
-            <Text numberOfLines={3}>{text}</Text>
+            <Text numberOfLines={3}>{isolateText(text)}</Text>
             <Text variant="caption">{t(`roster.reasons.${reason}`, values)}</Text>
         </Row>
     );
