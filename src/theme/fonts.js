@@ -2,7 +2,6 @@ import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-a
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Newsreader_600SemiBold } from '@expo-google-fonts/newsreader/600SemiBold';
 
 export const FONT_ASSETS = {
@@ -10,6 +9,5 @@ export const FONT_ASSETS = {
     IBMPlexSansArabic_600SemiBold,
     Inter_400Regular,
     Inter_600SemiBold,
-    Inter_700Bold,
     Newsreader_600SemiBold,
 };

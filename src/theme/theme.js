@@ -19,7 +19,7 @@ const LATIN_TEXT_VARIANTS = {
         textTransform: 'uppercase',
         color: 'textSecondary',
     },
-    chip: { fontFamily: 'Inter_700Bold', fontSize: 11, lineHeight: 14 },
+    chip: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 14 },
 };
 
 // Arabic marks need taller lines, and letter spacing would break the joins between letters.

@@ -6,7 +6,7 @@ const MAX_TICK_COUNT = 2;
 export default function ClockInTicks({ count, size = 10 }) {
     return (
         <Text
-            fontFamily="Inter_700Bold"
+            fontFamily="Inter_600SemiBold"
             fontSize={size}
             lineHeight={size + 1}
             color="success"

@@ -28,6 +28,7 @@ export default function TextField({
     const isInputRightToLeft = isRightToLeft() && !isLeftToRight;
     // The schemas count code points, not UTF-16 units.
     const characterCount = [...(inputProps.value ?? '')].length;
+    const captionPadding = isInset ? 'none' : 'xs';
     const inputStyle = {
         flex: 1,
         minWidth: 0,
@@ -51,7 +52,7 @@ export default function TextField({
 
     return (
         <Box gap="s">
-            <Box flexDirection="row" justifyContent="space-between" paddingHorizontal={isInset ? 'none' : 'xs'}>
+            <Box flexDirection="row" justifyContent="space-between" paddingHorizontal={captionPadding}>
                 <Text variant="label" flexShrink={1}>
                     {label}
                 </Text>
@@ -86,8 +87,12 @@ export default function TextField({
                 />
                 {trailing}
             </Box>
-            {Boolean(hint) && !error && <Text variant="caption">{hint}</Text>}
-            <FieldError message={error} />
+            {Boolean(hint) && !error && (
+                <Text variant="caption" paddingHorizontal={captionPadding}>
+                    {hint}
+                </Text>
+            )}
+            <FieldError message={error} paddingHorizontal={captionPadding} />
         </Box>
     );
 }
