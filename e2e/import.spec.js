@@ -20,6 +20,9 @@ const WORKBOOK = buildWorkbook({
     ],
 });
 
+// A click is lost when its button moves between press and release, as it does while a screen slides in.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 async function openCalendar(openDevice) {
     const user = await createIntern();
     return openDevice({ user, now: toLocalDate('2027-03-25') });

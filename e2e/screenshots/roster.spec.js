@@ -37,6 +37,9 @@ function scrollToText(page, text) {
         .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
+// A click is lost when its button moves between press and release, as it does while a screen slides in.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test.beforeEach(async ({ page, openScenario }) => {
     await openScenario(buildScenario());
     await openImport(page);
