@@ -2,7 +2,7 @@ import { isolateLeftToRight } from '../../i18n/format';
 import Text from '../common/Text';
 
 const MINUS_SIGN = '\u2212';
-const NEGATIVE_PROPS = { color: 'danger', fontFamily: 'Inter_700Bold' };
+const NEGATIVE_PROPS = { color: 'danger', fontFamily: 'Newsreader_700Bold' };
 
 export function formatRemainingCount(count) {
     return count < 0 ? isolateLeftToRight(`${MINUS_SIGN}${-count}`) : String(count);

@@ -122,7 +122,7 @@ describe('12 days with an allowance of 10', () => {
     test('leave a bold balance with a minus sign', async () => {
         await press('Save 12 days');
 
-        expect(screen.getByText('\u22122')).toHaveStyle({ fontFamily: 'Inter_700Bold' });
+        expect(screen.getByText('\u22122')).toHaveStyle({ fontFamily: 'Newsreader_700Bold' });
     });
 });
 
