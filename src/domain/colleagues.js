@@ -1,5 +1,5 @@
 import { groupBy } from './collections';
-import { SHIFT_TYPES, getShiftEndDate, sortShifts } from './shifts';
+import { SHIFT_TYPES, listShiftDates, sortShifts } from './shifts';
 
 export function groupShiftsByUser(shifts) {
     return groupBy(shifts, (shift) => shift.userId);
@@ -11,9 +11,7 @@ export function groupShiftsByUser(shifts) {
  */
 export function groupColleaguesOnDuty({ members, shifts, date }) {
     const namesById = new Map(members.map((member) => [member.id, member.displayName]));
-    const dutyShifts = shifts.filter(
-        (shift) => namesById.has(shift.userId) && (shift.date === date || getShiftEndDate(shift) === date),
-    );
+    const dutyShifts = shifts.filter((shift) => namesById.has(shift.userId) && listShiftDates(shift).includes(date));
 
     const getDutyKey = ({ date, type, start, end, department }) => [date, type, start, end, department].join(' ');
     const entries = [...groupBy(sortShifts(dutyShifts), getDutyKey)].map(([key, sameShifts]) => ({

@@ -26,6 +26,11 @@ export function getShiftEndDate(shift) {
     return isOvernight(shift) ? addDaysToDate(shift.date, 1) : shift.date;
 }
 
+/** Includes the morning that an overnight shift runs into. A shift that ends at 00:00 has no time on its end date. */
+export function listShiftDates(shift) {
+    return isOvernight(shift) && shift.end !== '00:00' ? [shift.date, getShiftEndDate(shift)] : [shift.date];
+}
+
 export function getShiftInterval(shift) {
     return { start: toLocalDate(shift.date, shift.start), end: toLocalDate(getShiftEndDate(shift), shift.end) };
 }

@@ -1,7 +1,7 @@
 import { sortByKey } from './collections';
 import { addDaysToDate, countDaysInRange, listDatesInRange } from './dates';
 import { INTERNSHIP_YEARS, getInternshipYear } from './internship';
-import { getShiftEndDate, isActiveShift } from './shifts';
+import { isActiveShift, listShiftDates } from './shifts';
 
 export const MAX_VACATION_RANGE_DAYS = 90;
 
@@ -43,10 +43,9 @@ export function getVacationRangeError(range, internshipStart) {
     return countDaysInRange(range) > MAX_VACATION_RANGE_DAYS ? 'tooLong' : null;
 }
 
-/** Includes the morning that an overnight shift runs into. A shift that ends at 00:00 has no time on its end date. */
+/** A cancelled shift is on no date. */
 export function isShiftOnDates(shift, dates) {
-    const runsIntoDates = shift.end !== '00:00' && dates.includes(getShiftEndDate(shift));
-    return isActiveShift(shift) && (dates.includes(shift.date) || runsIntoDates);
+    return isActiveShift(shift) && listShiftDates(shift).some((date) => dates.includes(date));
 }
 
 /**

@@ -26,6 +26,10 @@ test("excludes the previous date's Day shift", () => {
     expect(listNames([buildShift({ userId: 'Omar', date: '2027-03-09' })])).toEqual([]);
 });
 
+test("excludes the previous date's shift that ends at 00:00", () => {
+    expect(listNames([buildShift({ userId: 'Omar', date: '2027-03-09', start: '16:00', end: '00:00' })])).toEqual([]);
+});
+
 test('counts a colleague with two shifts once', () => {
     const shifts = [buildShift({ userId: 'Omar', type: 'day' }), buildShift({ userId: 'Omar', type: 'night' })];
 
