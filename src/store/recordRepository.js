@@ -1,3 +1,5 @@
+import { isDeepEqual } from '../domain/collections';
+import { AppError } from '../domain/errors';
 import { mergeRemoteRecord } from '../sync/merge';
 import { applyRecordChanges } from './recordState';
 import { buildNextVersion, buildUndoChange, resolveRecordId } from './recordVersions';
@@ -76,6 +78,14 @@ export function createRecordRepository({ userId, store, userStorage, initialEntr
         return { collection, record, previousRecord };
     }
 
+    /** Throws the AppError 'undoConflict' if a record has changed since `versions`, whose undo would overwrite it. */
+    function buildUndoChanges(versions) {
+        if (versions.some(({ collection, record }) => !isDeepEqual(getEntry(collection, record.id).record, record))) {
+            throw new AppError('undoConflict');
+        }
+        return versions.map(buildUndoChange).reverse();
+    }
+
     function saveRecords(changes) {
         return enqueue(async () => {
             const versions = (typeof changes === 'function' ? changes(store.getState()) : changes).map(buildVersion);
@@ -89,7 +99,7 @@ export function createRecordRepository({ userId, store, userStorage, initialEntr
             saveListeners.forEach((listener) => listener());
             return {
                 records: versions.map(({ record }) => record),
-                undo: () => saveRecords(newVersions.map(buildUndoChange).reverse()),
+                undo: () => saveRecords(() => buildUndoChanges(newVersions)),
             };
         });
     }

@@ -7,6 +7,7 @@ export const errors = {
     shareFailed: 'تعذّرت المشاركة. تأكد من وجود مساحة فارغة على هاتفك وحاول مرة أخرى.',
     shiftOverlap: 'لم يتم الحفظ. تتعارض مع {{overlappingShift}}.',
     rotationOverlap: 'لم يُحفظ. هذه التواريخ تتداخل مع راوند آخر.',
+    undoConflict: 'لم يتم التراجع، لأنه سيمسح تعديلًا أحدث.',
     tooManyRequests: 'محاولات كثيرة. انتظر قليلًا ثم حاول مرة أخرى.',
     invalidArgument: 'راجع ما أدخلته وحاول مرة أخرى.',
     unauthenticated: 'انتهت جلستك. سجّل الدخول مرة أخرى.',

@@ -7,6 +7,7 @@ export const errors = {
     shareFailed: 'That could not be shared. Check the free space on your phone and try again.',
     shiftOverlap: 'Not saved. It clashes with your {{overlappingShift}}.',
     rotationOverlap: 'Not saved. These dates overlap another rotation.',
+    undoConflict: 'Not undone. That would erase a newer change.',
     tooManyRequests: 'Too many tries. Wait a little, then try again.',
     invalidArgument: 'Check what you entered and try again.',
     unauthenticated: 'Your session has ended. Sign in again.',
