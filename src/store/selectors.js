@@ -23,6 +23,12 @@ export function selectAllRecords(monthIndex) {
         .flatMap((monthKey) => monthIndex[monthKey]);
 }
 
+/** Returns the stored version of a record, if any. Other months are read only if it has left the month of `date`. */
+export function selectRecord(monthIndex, { id, date }) {
+    const hasId = (record) => record.id === id;
+    return monthIndex[getMonthKey(date)]?.find(hasId) ?? selectAllRecords(monthIndex).find(hasId);
+}
+
 /** Returns the other members' shifts that start in `range`, by date and start time. */
 export function selectColleagueShifts(state, range) {
     return listDatesInRange(range).flatMap((date) => state.colleagueShifts[date] ?? []);
