@@ -3,17 +3,16 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.join(__dirname, '../..');
+import { ROOT_DIRECTORY, buildToolEnvironment } from '../scripts/processes';
+
 export const BUILD_TIMEOUT_MS = 600_000;
 
-/** Offline, and without Jest's variables, which would change what Babel emits. */
+/** Without Jest's variables, which would change what Babel emits. */
 export const EXPO_ENV = {
-    ...process.env,
+    ...buildToolEnvironment(),
     JEST_WORKER_ID: undefined,
     NODE_ENV: undefined,
     CI: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
 };
 
@@ -21,7 +20,7 @@ export function createTemporaryDirectory(name) {
     return fs.mkdtempSync(path.join(os.tmpdir(), `wardiya-${name}-`));
 }
 
-export function runExpo(args, { cwd = PROJECT_ROOT, env = {} } = {}) {
+export function runExpo(args, { cwd = ROOT_DIRECTORY, env = {} } = {}) {
     execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
         cwd,
         env: { ...EXPO_ENV, ...env },

@@ -3,7 +3,7 @@ import { addDaysToDate, toDateKey, toLocalDate } from '../../src/domain/dates';
 import { buildProfile, buildVacationDay } from '../testing/factories';
 import { TEST_LOGINS } from '../testLogins';
 import { buildSeedClockIns, buildSeedRotationBlocks, buildSeedShifts } from './seedSchedule';
-import { buildGroup, buildSharedShift } from './serverDocuments';
+import { buildGroup, buildSharedShiftDocument } from './serverDocuments';
 
 const GROUP_ID = 'seed-group';
 
@@ -96,7 +96,7 @@ export function buildSeedData(now) {
             clockIns: collectRecords('clockIns'),
             vacationDays: collectRecords('vacationDays'),
             rotationBlocks: collectRecords('rotationBlocks'),
-            sharedShifts: collectRecords('shifts').map(buildSharedShift),
+            sharedShifts: collectRecords('shifts').map(buildSharedShiftDocument),
             groups: [
                 buildGroup({
                     id: GROUP_ID,

@@ -1,7 +1,9 @@
 // Builders of the documents that are not own records. The `id` of each is its document id, not a stored field.
+import { buildSharedShift } from '../../src/domain/sharedShifts';
 
-export function buildSharedShift({ id, userId, date, type, start, end, endsNextDay, department }) {
-    return { id, userId, date, type, start, end, endsNextDay, department };
+/** `shift` must be neither cancelled nor deleted. */
+export function buildSharedShiftDocument(shift) {
+    return { id: shift.id, ...buildSharedShift(shift) };
 }
 
 /** `members` is `[{ id, displayName, joinedAt }]`, and the first of them owns the group. */

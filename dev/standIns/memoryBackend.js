@@ -1,5 +1,5 @@
 import { RECORD_SCHEMAS } from '../../src/domain/recordSchemas';
-import { buildSharedShift } from '../../src/sync/push';
+import { buildSharedShift } from '../../src/domain/sharedShifts';
 import { createMemoryAuth } from './memoryBackend/auth';
 import { createMemoryDatabase } from './memoryBackend/database';
 import { createMemoryFunctions } from './memoryBackend/functions';

@@ -3,7 +3,7 @@ import { toLocalDate } from '../../src/domain/dates';
 import { createFakeNotifications } from '../standIns/notifications';
 import { createFakePushService } from '../standIns/push';
 import { createFakeWidget } from '../standIns/widget';
-import { advanceTime, startDevice } from './testDevice';
+import { advanceClock, startDevice } from './testDevice';
 
 /** Starts a device whose background sync writes to stand-ins. `options` may replace them, and `startDevice`'s. */
 export async function startBackgroundDevice(backend, options = {}) {
@@ -15,25 +15,25 @@ export async function startBackgroundDevice(backend, options = {}) {
     } = options;
     const device = { ...(await startDevice(backend, deviceOptions)), notifications, push, widget };
     const stopBackgroundSync = startBackgroundSync({ session: device.session, services: device });
-    await advanceTime();
+    await advanceClock();
     return {
         ...device,
         stopBackgroundSync,
         async saveRecord(collection, record) {
             await device.saveRecord(collection, record);
-            await advanceTime();
+            await advanceClock();
         },
         async resume() {
             device.appState.resume();
-            await advanceTime();
+            await advanceClock();
         },
         async signOut() {
             await device.session.signOut();
-            await advanceTime();
+            await advanceClock();
         },
     };
 }
 
-export function advanceTimeTo(date, time) {
-    return advanceTime(toLocalDate(date, time) - Date.now());
+export function advanceClockTo(date, time) {
+    return advanceClock(toLocalDate(date, time) - Date.now());
 }

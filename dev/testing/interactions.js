@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { t } from '../../src/i18n';
+import { formatDate } from '../../src/i18n/format';
 import { PICKER_FORMATS } from '../standIns/pickers';
 
 /** Long enough for a screen transition, and shorter than a toast. */
@@ -31,6 +32,13 @@ export async function pressElement(element) {
 export async function press(name, role) {
     await pressElement(getControl(name, role));
     await advanceTime();
+}
+
+/** Presses each of `dates` on the month grid, which must be showing them. */
+export async function pressDays(...dates) {
+    for (const date of dates) {
+        await press(new RegExp(`^${formatDate(date, 'long')}`));
+    }
 }
 
 export function openTab(name) {

@@ -3,16 +3,17 @@ import fs from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
 
-import { EXPO_ENV, PROJECT_ROOT } from '../build/runExpo';
+import { EXPO_ENV } from '../build/runExpo';
+import { ROOT_DIRECTORY } from '../scripts/processes';
 
 /** Builds the JavaScript that Xcode embeds in the widget extension, once per version of the two packages in it. */
 function readRuntimeBundle() {
     const versions = [require('expo-widgets/package.json').version, require('@expo/ui/package.json').version];
-    const bundlePath = path.join(PROJECT_ROOT, '.cache', `expo-widgets-${versions.join('-')}.bundle`);
+    const bundlePath = path.join(ROOT_DIRECTORY, '.cache', `expo-widgets-${versions.join('-')}.bundle`);
     if (!fs.existsSync(bundlePath)) {
-        const scriptPath = path.join(PROJECT_ROOT, 'node_modules/expo-widgets/scripts/build-bundle.mjs');
+        const scriptPath = path.join(ROOT_DIRECTORY, 'node_modules/expo-widgets/scripts/build-bundle.mjs');
         fs.mkdirSync(path.dirname(bundlePath), { recursive: true });
-        execFileSync(process.execPath, [scriptPath, PROJECT_ROOT, '--bundle-output', bundlePath], {
+        execFileSync(process.execPath, [scriptPath, ROOT_DIRECTORY, '--bundle-output', bundlePath], {
             env: EXPO_ENV,
             stdio: 'pipe',
         });

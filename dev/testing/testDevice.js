@@ -1,4 +1,4 @@
-// Helpers for tests of the data layer, which run the real session, store, storage and sync without React.
+// Devices for tests of the data layer, which run the real session, store, storage and sync without React.
 import { toLocalDate } from '../../src/domain/dates';
 import { selectAllRecords } from '../../src/store/selectors';
 import { createSession } from '../../src/store/session';
@@ -23,7 +23,7 @@ export function installFakeClock() {
 }
 
 /** Resolves when every microtask has run. Needs fake timers, which it advances by `durationMs`. */
-export function advanceTime(durationMs = 0) {
+export function advanceClock(durationMs = 0) {
     return jest.advanceTimersByTimeAsync(durationMs);
 }
 
@@ -67,7 +67,7 @@ export async function startDevice(backend, options = {}) {
         createUuid: createTestUuid,
     });
     device.session.start();
-    await advanceTime();
+    await advanceClock();
     return device;
 }
 
@@ -78,13 +78,13 @@ export async function restartDevice(backend, device, options) {
 
 export async function setOnline(device, isOnline) {
     device.network.setOnline(isOnline);
-    await advanceTime();
+    await advanceClock();
 }
 
 /** Saves `record`, then lets the push and the other devices' pulls finish. */
 export async function saveAndSync(device, collection, record) {
     const savedRecord = await device.saveRecord(collection, record);
-    await advanceTime();
+    await advanceClock();
     return savedRecord;
 }
 

@@ -10,7 +10,7 @@ import {
     getSignInReferences,
     writeGroup,
 } from '../../dev/emulators/functionsFixtures';
-import { buildSharedShift } from '../../dev/seed/serverDocuments';
+import { buildSharedShiftDocument } from '../../dev/seed/serverDocuments';
 import { buildClockIn, buildRotationBlock, buildShift, buildVacationDay } from '../../dev/testing/factories';
 import { addDaysToDate } from '../../src/domain/dates';
 import { deleteAccount } from '../src/account/deleteAccount';
@@ -33,7 +33,7 @@ function writeHistory(userId, dayCount) {
     const shifts = dates.map((date) => buildShift({ id: randomUUID(), userId, date }));
     return writeDocuments({
         shifts,
-        sharedShifts: shifts.map(buildSharedShift),
+        sharedShifts: shifts.map(buildSharedShiftDocument),
         clockIns: dates.map((date) => buildClockIn({ userId, date })),
         vacationDays: [buildVacationDay({ userId, deleted: true })],
         rotationBlocks: [buildRotationBlock({ id: randomUUID(), userId })],

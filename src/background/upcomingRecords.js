@@ -1,11 +1,7 @@
-import { addDaysToDate, getMonthKey, toDateKey } from '../domain/dates';
+import { addDaysToDate, toDateKey } from '../domain/dates';
+import { selectRecordsFrom } from '../store/selectors';
 
-/** Returns the records from yesterday on, because yesterday's night may be in progress. Earlier months are not read. */
+/** Returns the records from yesterday on, because yesterday's night may be in progress. */
 export function selectUpcomingRecords(monthIndex, now) {
-    const startDate = addDaysToDate(toDateKey(now), -1);
-    return Object.keys(monthIndex)
-        .filter((monthKey) => monthKey >= getMonthKey(startDate))
-        .sort()
-        .flatMap((monthKey) => monthIndex[monthKey])
-        .filter((record) => record.date >= startDate);
+    return selectRecordsFrom(monthIndex, addDaysToDate(toDateKey(now), -1));
 }

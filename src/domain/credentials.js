@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
 export function normalizeEmail(email) {
     return email.trim().toLowerCase();

@@ -62,7 +62,7 @@ export const shiftSchema = createRecordSchema({
     status: z.enum(['scheduled', 'completed', 'cancelled']),
 });
 
-export const clockInSchema = createRecordSchema({
+const clockInSchema = createRecordSchema({
     date: dateSchema,
     slot: z.enum(CLOCK_IN_SLOTS),
     loggedAt: instantSchema,

@@ -1,9 +1,10 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { getShiftEndDate, getShiftInterval, isActiveShift, isOvernight } from './shifts';
+import { getClosingSlot, getOpeningSlot, getSlotKey } from './attendance';
+import { getShiftInterval, isActiveShift } from './shifts';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 function takeSoonestReminders(reminders, now) {
     return reminders
@@ -26,17 +27,14 @@ export function planShiftReminders(shifts, now) {
 
 function listClockInReminders(shift) {
     const { start, end } = getShiftInterval(shift);
-    const startSlot = shift.start < '12:00' ? 'morning' : 'evening';
-    const endSlot = isOvernight(shift) ? 'morning' : 'evening';
     return [
-        { kind: 'shiftStart', shiftId: shift.id, shift, triggerAt: start, date: shift.date, slot: startSlot },
-        { kind: 'shiftEnd', shiftId: shift.id, shift, triggerAt: end, date: getShiftEndDate(shift), slot: endSlot },
+        { kind: 'shiftStart', shiftId: shift.id, shift, triggerAt: start, ...getOpeningSlot(shift) },
+        { kind: 'shiftEnd', shiftId: shift.id, shift, triggerAt: end, ...getClosingSlot(shift) },
     ];
 }
 
 /** Plans one reminder at each shift's start and end, unless that slot is logged or the shift is on a vacation day. */
 export function planClockInReminders({ shifts, clockIns, vacationDays }, now) {
-    const getSlotKey = ({ date, slot }) => `${date} ${slot}`;
     const loggedSlotKeys = new Set(clockIns.map(getSlotKey));
     const vacationDates = new Set(vacationDays.map((vacationDay) => vacationDay.date));
 

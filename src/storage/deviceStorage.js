@@ -1,9 +1,8 @@
 import * as z from 'zod';
 
-import { sortShifts } from '../domain/shifts';
-import { DEVICE_KEYS, filterKeys, getRecordKey } from './keys';
-import { ENTRY_SCHEMAS, languageSchema, userSchema } from './schemas';
-import { parseValue, readTexts, readValue, removeValues, writeValue } from './values';
+import { DEVICE_KEYS } from './keys';
+import { languageSchema, userSchema } from './schemas';
+import { readValue, removeValues, writeValue } from './values';
 
 export async function readLanguage(storage) {
     return (await readValue(storage, DEVICE_KEYS.language, languageSchema)) ?? 'system';
@@ -31,18 +30,4 @@ export async function getInstallationId(storage, createUuid) {
     const installationId = createUuid();
     await writeValue(storage, DEVICE_KEYS.installationId, installationId);
     return installationId;
-}
-
-/** For a headless task such as the Android widget's: writes nothing and starts no sync. */
-export async function readSignedInData(storage) {
-    const [user, language] = await Promise.all([readSignedInUser(storage), readLanguage(storage)]);
-    if (!user) {
-        return { user, language, profile: null, shifts: [] };
-    }
-    const profileEntry = await readValue(storage, getRecordKey(user.id, 'profiles', user.id), ENTRY_SCHEMAS.profiles);
-    const shiftKeys = filterKeys(await storage.getAllKeys(), user.id, 'records', 'shifts');
-    const shifts = (await readTexts(storage, shiftKeys))
-        .map(([, text]) => parseValue(text, ENTRY_SCHEMAS.shifts)?.record)
-        .filter((shift) => shift && !shift.deleted);
-    return { user, language, profile: profileEntry?.record ?? null, shifts: sortShifts(shifts) };
 }

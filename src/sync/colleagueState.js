@@ -6,7 +6,7 @@ import { colleagueShiftSchema } from '../storage/schemas';
 export const EMPTY_COLLEAGUE_STATE = { group: null, colleagueShifts: {}, colleaguesUpdatedAt: null };
 
 /** Converts a `groups` document to the store's `group`, with the members in joining order. */
-export function buildGroup({ id, name, ownerId, inviteCode, memberIds, memberProfiles }) {
+export function parseGroupDocument({ id, name, ownerId, inviteCode, memberIds, memberProfiles }) {
     const members = Object.keys(memberIds)
         .sort()
         .map((memberId) => ({ id: memberId, ...memberProfiles[memberId] }));

@@ -1,7 +1,7 @@
 import { isDeepEqual, splitIntoChunks } from '../domain/collections';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekRange, isDateInRange, toDateKey } from '../domain/dates';
 import {
-    buildGroup,
+    parseGroupDocument,
     EMPTY_COLLEAGUE_STATE,
     pickRangeShifts,
     removeFormerMembers,
@@ -125,7 +125,7 @@ export function createColleagueSync({ userId, store, database, listen, getNow, s
             return;
         }
         const state = store.getState();
-        const group = buildGroup(document);
+        const group = parseGroupDocument(document);
         if (!isDeepEqual(group, state.group)) {
             publishState({ group, colleagueShifts: removeFormerMembers(state.colleagueShifts, group) });
         }

@@ -2,22 +2,13 @@ import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 
 import { AppError } from '../domain/errors';
-import { isActiveShift } from '../domain/shifts';
+import { buildSharedShift } from '../domain/sharedShifts';
 import { createBackoff } from './backoff';
 import { isLocalRecordNewer, parseRemoteRecord } from './merge';
 
 // The SDK overlaps the transactions' reads but sends their commits one at a time, so more would only wait.
 export const PUSH_CONCURRENCY = 4;
 export const PUSH_TIMEOUT_MS = 15_000;
-
-/** Returns the fields that colleagues may read, or `null` if `shift` has no shared copy. */
-export function buildSharedShift(shift) {
-    if (shift.deleted || !isActiveShift(shift)) {
-        return null;
-    }
-    const { userId, date, type, start, end, endsNextDay, department } = shift;
-    return { userId, date, type, start, end, endsNextDay, department };
-}
 
 function writeSharedShift(transaction, shift) {
     const sharedShift = buildSharedShift(shift);

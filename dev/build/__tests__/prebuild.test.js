@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { BUILD_TIMEOUT_MS, createTemporaryDirectory, PROJECT_ROOT, runExpo } from '../runExpo';
+import { ROOT_DIRECTORY } from '../../scripts/processes';
+import { BUILD_TIMEOUT_MS, createTemporaryDirectory, runExpo } from '../runExpo';
 
 const ANDROID_MAIN = 'android/app/src/main';
 
@@ -27,9 +28,9 @@ function listPermissions({ isRemoved }) {
 beforeAll(async () => {
     outputDirectory = createTemporaryDirectory('prebuild');
     for (const name of ['app.json', 'app.config.js', 'package.json', 'assets']) {
-        fs.cpSync(path.join(PROJECT_ROOT, name), path.join(outputDirectory, name), { recursive: true });
+        fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(outputDirectory, name), { recursive: true });
     }
-    fs.symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(outputDirectory, 'node_modules'));
+    fs.symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(outputDirectory, 'node_modules'));
     runExpo(['prebuild', '--no-install'], { cwd: outputDirectory });
 
     const manifestPath = path.join(outputDirectory, ANDROID_MAIN, 'AndroidManifest.xml');

@@ -10,7 +10,8 @@ import { FAKE_PUSH_TOKEN } from '../../standIns/push';
 import { listIosWidgetNodes, loadIosWidgetLayout } from '../../testing/iosWidgetRuntime';
 import { buildSnapshotForState, WIDGET_NOW } from '../../testing/widgetCases';
 import { TEST_LOGINS } from '../../testLogins';
-import { BUILD_TIMEOUT_MS, createTemporaryDirectory, PROJECT_ROOT, runExpo } from '../runExpo';
+import { ROOT_DIRECTORY } from '../../scripts/processes';
+import { BUILD_TIMEOUT_MS, createTemporaryDirectory, runExpo } from '../runExpo';
 
 const RELEASE_SETTINGS = {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'release-api-key',
@@ -19,7 +20,7 @@ const RELEASE_SETTINGS = {
     EXPO_PUBLIC_FIREBASE_APP_ID: 'release-app-id',
 };
 // Metro caches modules with the settings inlined, so this export must not share a real build's cache.
-const METRO_CACHE_DIRECTORY = path.join(PROJECT_ROOT, '.cache/release-bundle-test');
+const METRO_CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache/release-bundle-test');
 
 let outputDirectory;
 

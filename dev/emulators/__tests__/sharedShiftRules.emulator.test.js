@@ -14,7 +14,7 @@ import {
     writeBatch,
 } from 'firebase/firestore';
 
-import { buildGroup, buildSharedShift } from '../../seed/serverDocuments';
+import { buildGroup, buildSharedShiftDocument } from '../../seed/serverDocuments';
 import { TEST_DATE, buildProfile, buildShift, buildVacationDay } from '../../testing/factories';
 import { readDocument, writeDocuments } from '../admin';
 import { createRulesUser, getSignedOutDatabase, setUpRulesEnvironment } from '../rulesEnvironment';
@@ -45,7 +45,7 @@ function querySharedShifts(database, userIds) {
 }
 
 function buildCopyData(fields) {
-    const { id, ...data } = buildSharedShift(shift);
+    const { id, ...data } = buildSharedShiftDocument(shift);
     return { ...data, ...fields };
 }
 
@@ -85,7 +85,7 @@ describe('a new shift', () => {
 });
 
 describe('an existing shift', () => {
-    beforeEach(() => writeDocuments({ shifts: [shift], sharedShifts: [buildSharedShift(shift)] }));
+    beforeEach(() => writeDocuments({ shifts: [shift], sharedShifts: [buildSharedShiftDocument(shift)] }));
 
     test('allows the author to update both documents', () => {
         const shiftFields = { end: '14:00', updatedAt: 2 };

@@ -1,7 +1,7 @@
 import { createFakePushService, FAKE_PUSH_TOKEN } from '../../../dev/standIns/push';
 import { startBackgroundDevice } from '../../../dev/testing/backgroundDevice';
 import { buildShift, TEST_USER_ID } from '../../../dev/testing/factories';
-import { advanceTime, createTestBackend, setOnline, TEST_PASSWORD } from '../../../dev/testing/testDevice';
+import { advanceClock, createTestBackend, setOnline, TEST_PASSWORD } from '../../../dev/testing/testDevice';
 import { toLocalDate } from '../../domain/dates';
 
 let backend;
@@ -76,7 +76,7 @@ test('does not save a token that arrives after sign-out', async () => {
     jest.spyOn(device.database, 'saveDeviceToken');
 
     await device.signOut();
-    await advanceTime(1000);
+    await advanceClock(1000);
 
     expect(device.database.saveDeviceToken).not.toHaveBeenCalled();
 });
@@ -86,7 +86,7 @@ test('saves the token again at the next sign-in', async () => {
     await device.signOut();
 
     await device.auth.signInWithPassword(backend.getUsers()[0].email, TEST_PASSWORD);
-    await advanceTime();
+    await advanceClock();
 
     expect(listTokens()).toEqual([FAKE_PUSH_TOKEN]);
 });

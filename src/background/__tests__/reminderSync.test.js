@@ -1,7 +1,7 @@
 import { createFakeNotifications } from '../../../dev/standIns/notifications';
-import { advanceTimeTo, startBackgroundDevice } from '../../../dev/testing/backgroundDevice';
+import { advanceClockTo, startBackgroundDevice } from '../../../dev/testing/backgroundDevice';
 import { buildClockIn, buildProfile, buildShift } from '../../../dev/testing/factories';
-import { advanceTime, createTestBackend } from '../../../dev/testing/testDevice';
+import { advanceClock, createTestBackend } from '../../../dev/testing/testDevice';
 import { addDaysToDate, toLocalDate, toTimeKey } from '../../domain/dates';
 import { setLanguage } from '../../i18n';
 
@@ -49,7 +49,7 @@ test.each([
 ])('at %s has delivered %i notifications', async (time, expectedCount) => {
     const device = await startWithShifts([SHIFT]);
 
-    await advanceTimeTo('2027-03-10', time);
+    await advanceClockTo('2027-03-10', time);
 
     expect(listDelivered(device)).toHaveLength(expectedCount);
 });
@@ -143,7 +143,7 @@ test('schedules when permission is granted at the prompt', async () => {
     const device = await startWithShifts([SHIFT], { notifications });
 
     await notifications.requestPermission();
-    await advanceTime();
+    await advanceClock();
 
     expect(listTriggerTimes(device)).toEqual(['07:00']);
 });
@@ -163,7 +163,7 @@ test('sets an unchanged reminder again after a permission change', async () => {
     const callCount = device.notifications.calls.length;
 
     device.notifications.setPermission('granted');
-    await advanceTime();
+    await advanceClock();
 
     expect(device.notifications.calls.slice(callCount)).toEqual([{ method: 'schedule', ids: ['shift:shift-a'] }]);
 });
@@ -181,7 +181,7 @@ test('repeats a failed schedule call on the next foreground', async () => {
 
 test('clears pending and delivered reminders on sign-out', async () => {
     const device = await startWithShifts([SHIFT, OTHER_SHIFT]);
-    await advanceTimeTo('2027-03-10', '07:00');
+    await advanceClockTo('2027-03-10', '07:00');
 
     await device.signOut();
 

@@ -1,6 +1,6 @@
-import { advanceTimeTo, startBackgroundDevice } from '../../../dev/testing/backgroundDevice';
+import { advanceClockTo, startBackgroundDevice } from '../../../dev/testing/backgroundDevice';
 import { buildShift } from '../../../dev/testing/factories';
-import { advanceTime, createTestBackend } from '../../../dev/testing/testDevice';
+import { advanceClock, createTestBackend } from '../../../dev/testing/testDevice';
 import { toLocalDate } from '../../domain/dates';
 
 const NIGHT_SHIFT = buildShift({ date: '2027-03-31', type: 'night' });
@@ -48,7 +48,7 @@ test('does not update the widget for an edit that it does not show', async () =>
 test('extends the covered dates at midnight with the app open', async () => {
     const device = await startWithShifts([]);
 
-    await advanceTimeTo('2027-04-02', '00:01');
+    await advanceClockTo('2027-04-02', '00:01');
 
     expect(device.widget.store.getState().snapshot.endDate).toBe('2027-05-02');
 });
@@ -58,7 +58,7 @@ test('updates the widget within a minute of a time zone change', async () => {
     jest.spyOn(device.widget, 'update');
 
     jest.spyOn(Object.getPrototypeOf(new Date()), 'getTimezoneOffset').mockReturnValue(-330);
-    await advanceTime(60_000);
+    await advanceClock(60_000);
 
     expect(device.widget.update).toHaveBeenCalledTimes(1);
 });

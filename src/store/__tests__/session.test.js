@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { buildProfile, buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     restartDevice,
@@ -35,7 +35,7 @@ test('becomes ready after a sign-in to an account with a profile', async () => {
     const device = await startDevice(backend, { userId: null });
 
     await device.auth.signInWithPassword('user-1@example.com', TEST_PASSWORD);
-    await advanceTime();
+    await advanceClock();
 
     expect(device.session.store.getState()).toMatchObject({
         status: 'ready',
@@ -60,7 +60,7 @@ test('keeps the same user store when Auth confirms the remembered user', async (
     const userStore = device.getUserStore();
 
     backend.setHanging(false);
-    await advanceTime();
+    await advanceClock();
 
     expect(device.getUserStore()).toBe(userStore);
 });
@@ -78,7 +78,7 @@ test('leaves no timer after stop', async () => {
     const device = await startDevice(backend);
     device.storage.failWrites();
     backend.seedDocuments({ shifts: [buildShift()] });
-    await advanceTime();
+    await advanceClock();
 
     await device.session.stop();
 
@@ -121,7 +121,7 @@ describe('the first sign-in on a device', () => {
             device = await startDevice(backend, { isOnline: false });
             backend.setHanging(true);
             await setOnline(device, true);
-            await advanceTime(CONNECTION_TIMEOUT_MS);
+            await advanceClock(CONNECTION_TIMEOUT_MS);
         });
 
         test('times out', () => {
@@ -136,7 +136,7 @@ describe('the first sign-in on a device', () => {
 
         test('becomes ready on a late answer', async () => {
             backend.setHanging(false);
-            await advanceTime();
+            await advanceClock();
 
             expect(device.getStatus()).toBe('ready');
         });
@@ -151,7 +151,7 @@ test('retryProfileCheck opens an account whose storage could not be read at firs
     expect(device.getStatus()).toBe('profileUnavailable');
 
     await device.session.retryProfileCheck();
-    await advanceTime();
+    await advanceClock();
 
     expect(device.getStatus()).toBe('ready');
 });

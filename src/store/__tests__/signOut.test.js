@@ -1,6 +1,6 @@
 import { buildProfile, buildShift, TEST_USER_ID } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     listUserKeys,
@@ -23,7 +23,7 @@ const listShiftIds = () => device.listRecords('shifts').map(({ id }) => id);
 
 async function signIn(userId) {
     await device.auth.signInWithPassword(`${userId}@example.com`, TEST_PASSWORD);
-    await advanceTime();
+    await advanceClock();
 }
 
 async function savePendingShift() {
@@ -97,7 +97,7 @@ describe('signOut', () => {
         device.session.addSignOutTask(task);
 
         device.session.signOut();
-        await advanceTime(SIGN_OUT_TASK_TIMEOUT_MS);
+        await advanceClock(SIGN_OUT_TASK_TIMEOUT_MS);
 
         expect(device.getStatus()).toBe('signedOut');
     });
@@ -124,7 +124,7 @@ test('switching accounts during a push keeps the record pending for its owner al
     await signIn(OTHER_USER_ID);
 
     resumePush();
-    await advanceTime();
+    await advanceClock();
 
     expect(listUserKeys(device)).toEqual([PENDING_KEY]);
     expect(listShiftIds()).toEqual([]);
@@ -136,7 +136,7 @@ describe('a revoked session', () => {
 
     test('signs out and keeps the pending records', async () => {
         backend.revokeSessions(TEST_USER_ID);
-        await advanceTime();
+        await advanceClock();
 
         expect(device.getStatus()).toBe('signedOut');
         expect(listUserKeys(device)).toEqual([PENDING_KEY]);
@@ -164,7 +164,7 @@ describe('deleteAccount', () => {
 
     test('calls the server once although the device also sees the marker', async () => {
         await device.session.deleteAccount();
-        await advanceTime();
+        await advanceClock();
 
         expect(backend.getCalls()).toEqual([{ name: 'deleteAccount', data: {} }]);
     });
@@ -180,7 +180,7 @@ describe('deleteAccount', () => {
         backend.scriptCallable('deleteAccount', async () => {
             backend.scriptCallable('deleteAccount', null);
             backend.seedDocuments({ deletedAccounts: [{ id: TEST_USER_ID }] });
-            await advanceTime();
+            await advanceClock();
             throw new AppError('unexpected');
         });
 

@@ -1,6 +1,6 @@
 import { buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     saveAndSync,
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 test('reverts a save that the server has acknowledged', async () => {
     const { undo } = await deleteShift(device.getUserStore(), SHIFT);
-    await advanceTime();
+    await advanceClock();
 
     await undo();
 
@@ -33,7 +33,7 @@ test('reverts a save that the server has acknowledged', async () => {
 test('does not overwrite a later edit from another device', async () => {
     const otherDevice = await startDevice(backend);
     const { records, undo } = await cancelShift(device.getUserStore(), SHIFT);
-    await advanceTime();
+    await advanceClock();
     await saveAndSync(otherDevice, 'shifts', { ...records[0], note: 'Swapped with Omar' });
 
     await expect(undo()).rejects.toMatchObject({ code: 'undoConflict' });

@@ -6,7 +6,7 @@ import {
     buildVacationDay,
 } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     restartDevice,
@@ -204,7 +204,7 @@ test('setPreferences merges fields that survive a restart', async () => {
         .setPreferences(({ hiddenMemberIds = [] }) => ({ hiddenMemberIds: [...hiddenMemberIds, 'a'] }));
 
     device = await restartDevice(backend, device);
-    await advanceTime();
+    await advanceClock();
 
     expect(device.getState().preferences).toEqual({ rosterName: 'Salma', hiddenMemberIds: ['a'] });
 });

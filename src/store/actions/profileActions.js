@@ -5,7 +5,7 @@ import { buildRotationBlocks, getTemplateBlocks } from '../../domain/rotationTem
 import { toRotationChanges } from './rotationActions';
 
 /** Returns the `saveRecords` change for `profile`, with the stored `currentYear` brought up to date. */
-export function toProfileChange(profile) {
+function toProfileChange(profile) {
     const currentYear = getInternshipYear(toDateKey(new Date()), profile.internshipStart);
     return { collection: 'profiles', record: { ...profile, currentYear } };
 }

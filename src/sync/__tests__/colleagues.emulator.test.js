@@ -1,4 +1,5 @@
 import { createUser, writeDocuments } from '../../../dev/emulators/admin';
+import { buildSharedShiftDocument } from '../../../dev/seed/serverDocuments';
 import {
     createUserWithProfile,
     startEmulatorDevice,
@@ -9,8 +10,7 @@ import { buildShift } from '../../../dev/testing/factories';
 import { listUserKeys } from '../../../dev/testing/testDevice';
 import { getDayRange, toDateKey } from '../../domain/dates';
 import { selectColleagueShifts } from '../../store/selectors';
-import { buildSharedShift } from '../push';
-import { buildGroupDocuments } from './groupDocuments';
+import { buildGroupWithShifts } from './groupDocuments';
 
 const TODAY = toDateKey(new Date());
 
@@ -67,10 +67,10 @@ test('a member can still edit their profile after the server set its groupId', a
 test("every member's shift appears in a group of 45", async () => {
     const user = await createUser();
     const userIds = [user.id, ...Array.from({ length: 44 }, () => crypto.randomUUID())];
-    const { shifts, ...documents } = buildGroupDocuments(userIds, { date: TODAY, groupId: crypto.randomUUID() });
+    const { shifts, ...documents } = buildGroupWithShifts(userIds, { date: TODAY, groupId: crypto.randomUUID() });
     await writeDocuments({
         ...documents,
-        sharedShifts: shifts.map((shift) => ({ id: shift.id, ...buildSharedShift(shift) })),
+        sharedShifts: shifts.map(buildSharedShiftDocument),
     });
 
     const device = await startEmulatorDevice(user);

@@ -1,6 +1,6 @@
 import { buildShift, TEST_DATE, TEST_USER_ID } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     listUserKeys,
@@ -11,7 +11,7 @@ import {
 } from '../../../dev/testing/testDevice';
 import { getDayRange } from '../../domain/dates';
 import { selectColleagueShifts, selectIsColleagueRangeLoaded } from '../../store/selectors';
-import { buildGroupDocuments } from './groupDocuments';
+import { buildGroupWithShifts } from './groupDocuments';
 
 const MAY_WEEK = { startDate: '2027-05-01', endDate: '2027-05-07' };
 
@@ -20,7 +20,7 @@ let device;
 let owner;
 
 async function startGroup(userIds) {
-    backend = createTestBackend(buildGroupDocuments(userIds, { date: TEST_DATE }));
+    backend = createTestBackend(buildGroupWithShifts(userIds, { date: TEST_DATE }));
     owner = await startDevice(backend, { userId: userIds[0] });
     device = await startDevice(backend);
 }
@@ -32,7 +32,7 @@ const listCacheKeys = () => listUserKeys(device).filter((key) => /\/(group|colle
 
 async function callAsOwner(name, data) {
     await owner.functions.call(name, data);
-    await advanceTime();
+    await advanceClock();
 }
 
 installFakeClock();
@@ -54,10 +54,10 @@ test('always loads this week, the next and the day before them', () => {
 });
 
 test('moves the loaded weeks when the app resumes a week later', async () => {
-    await advanceTime(7 * 24 * 3_600_000);
+    await advanceClock(7 * 24 * 3_600_000);
 
     device.appState.resume();
-    await advanceTime();
+    await advanceClock();
 
     expect(isLoaded(getDayRange('2027-03-26'))).toBe(true);
 });
@@ -88,7 +88,7 @@ test('watchColleagues loads its range and the day before', async () => {
     backend.seedDocuments({ shifts: [buildShift({ userId: 'owner', date: '2027-04-30', type: 'night' })] });
 
     device.getUserStore().watchColleagues(MAY_WEEK);
-    await advanceTime();
+    await advanceClock();
 
     expect(isLoaded(MAY_WEEK)).toBe(true);
     expect(listOnDuty('2027-04-30')).toEqual(['owner']);
@@ -96,7 +96,7 @@ test('watchColleagues loads its range and the day before', async () => {
 
 test('a range is no longer updated after its watch ends', async () => {
     const stopWatching = device.getUserStore().watchColleagues(MAY_WEEK);
-    await advanceTime();
+    await advanceClock();
 
     stopWatching();
     await saveAndSync(owner, 'shifts', buildShift({ date: '2027-05-03' }));
@@ -108,14 +108,14 @@ test('a range first watched offline is not reported as loaded', async () => {
     await setOnline(device, false);
 
     device.getUserStore().watchColleagues(MAY_WEEK);
-    await advanceTime();
+    await advanceClock();
 
     expect(isLoaded(MAY_WEEK)).toBe(false);
 });
 
 test('shows the cached shifts and their time after a restart without a network', async () => {
     const updatedAt = Date.now();
-    await advanceTime(60_000);
+    await advanceClock(60_000);
 
     device = await restartDevice(backend, device, { isOnline: false });
 
@@ -170,11 +170,11 @@ test('a member removed while the app was closed loses the cache at the next star
 
 test("changing group replaces the colleagues with the new group's", async () => {
     backend.seedDocuments(
-        buildGroupDocuments(['other'], { date: TEST_DATE, groupId: 'group-2', inviteCode: 'GHJKLM' }),
+        buildGroupWithShifts(['other'], { date: TEST_DATE, groupId: 'group-2', inviteCode: 'GHJKLM' }),
     );
 
     await device.functions.call('joinGroup', { inviteCode: 'GHJKLM' });
-    await advanceTime();
+    await advanceClock();
 
     expect(listOnDuty()).toEqual(['other']);
 });

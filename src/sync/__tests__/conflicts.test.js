@@ -1,6 +1,6 @@
 import { buildClockIn, buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     saveAndSync,
@@ -25,7 +25,7 @@ beforeEach(async () => {
 test('a later delete wins over an offline edit on both devices', async () => {
     await setOnline(deviceB, false);
     await deviceB.saveRecord('shifts', { ...SHIFT, note: 'Edited offline' });
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     await saveAndSync(deviceA, 'shifts', { ...SHIFT, deleted: true });
 
     await setOnline(deviceB, true);
@@ -37,7 +37,7 @@ test('a later delete wins over an offline edit on both devices', async () => {
 test('a later offline edit wins over a delete on both devices', async () => {
     await setOnline(deviceB, false);
     await saveAndSync(deviceA, 'shifts', { ...SHIFT, deleted: true });
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     await deviceB.saveRecord('shifts', { ...SHIFT, note: 'Edited offline' });
 
     await setOnline(deviceB, true);
@@ -69,7 +69,7 @@ test('the same slot logged on two offline devices is one record after sync', asy
     await setOnline(deviceA, false);
     await setOnline(deviceB, false);
     await deviceA.saveRecord('clockIns', buildClockIn({ time: '08:00' }));
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     const laterClockIn = await deviceB.saveRecord('clockIns', buildClockIn({ time: '08:01' }));
 
     await setOnline(deviceB, true);

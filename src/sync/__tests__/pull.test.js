@@ -1,6 +1,6 @@
 import { buildProfile, buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     restartDevice,
@@ -27,7 +27,7 @@ test('publishes a snapshot of 2,000 records to the store once', async () => {
     device.getUserStore().store.subscribe(listener);
 
     backend.seedDocuments({ shifts: buildHistory(2000) });
-    await advanceTime();
+    await advanceClock();
 
     expect(listener).toHaveBeenCalledTimes(1);
     expect(device.listRecords('shifts')).toHaveLength(2000);
@@ -67,7 +67,7 @@ test('adopts a groupId that the server wrote without a new updatedAt', async () 
     const device = await startDevice(backend);
 
     backend.seedDocuments({ profiles: [buildProfile({ groupId: 'group-1' })] });
-    await advanceTime();
+    await advanceClock();
 
     expect(device.getState().profile.groupId).toBe('group-1');
 });
@@ -81,7 +81,7 @@ test('does not move the cursor for a snapshot from cache', async () => {
     const [, , onSnapshot] = subscribeToChanges.mock.calls.find(([collection]) => collection === 'shifts');
 
     onSnapshot({ documents: [buildShift({ syncedAt: Date.now() })], isFromCache: true });
-    await advanceTime();
+    await advanceClock();
 
     expect(device.listRecords('shifts')).toHaveLength(1);
     expect(await device.storage.getItem(CURSOR_KEY)).toBeNull();
@@ -95,9 +95,9 @@ describe('when storage refuses a pulled record', () => {
         device = await startDevice(backend);
         device.storage.failWrites((key) => key.endsWith('/first'));
         backend.seedDocuments({ shifts: [buildShift({ id: 'first' })] });
-        await advanceTime(60_000);
+        await advanceClock(60_000);
         backend.seedDocuments({ shifts: [buildShift({ id: 'second' })] });
-        await advanceTime();
+        await advanceClock();
     });
 
     test('a later record does not move the cursor past it', async () => {
@@ -115,7 +115,7 @@ describe('when storage refuses a pulled record', () => {
     test('it arrives once storage has space again', async () => {
         device.storage.failWrites(false);
 
-        await advanceTime(INITIAL_RETRY_DELAY_MS * 10);
+        await advanceClock(INITIAL_RETRY_DELAY_MS * 10);
 
         expect(device.listRecords('shifts')).toMatchObject([{ id: 'first' }, { id: 'second' }]);
     });

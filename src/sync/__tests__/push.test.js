@@ -1,6 +1,6 @@
 import { buildProfile, buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     restartDevice,
@@ -83,7 +83,7 @@ test('uploads an edit that was made during the push of the same record', async (
     await saveAndSync(device, 'shifts', { ...shift, note: 'Second' });
 
     backend.setHanging(false);
-    await advanceTime();
+    await advanceClock();
 
     expect(backend.getDocuments('shifts')).toMatchObject([{ note: 'Second' }]);
     expect(device.listRecords('shifts')).toMatchObject([{ note: 'Second' }]);
@@ -92,7 +92,7 @@ test('uploads an edit that was made during the push of the same record', async (
 test('uploads 1,000 pending records after a week offline and a restart', async () => {
     await setOnline(device, false);
     await device.getUserStore().saveRecords(buildShiftChanges(1000));
-    await advanceTime(WEEK_MS);
+    await advanceClock(WEEK_MS);
 
     device = await restartDevice(backend, device);
 
@@ -105,7 +105,7 @@ test('runs at most PUSH_CONCURRENCY transactions at once', async () => {
     backend.setHanging(true);
 
     await device.getUserStore().saveRecords(buildShiftChanges(20));
-    await advanceTime();
+    await advanceClock();
 
     expect(runTransaction).toHaveBeenCalledTimes(PUSH_CONCURRENCY);
 });
@@ -114,7 +114,7 @@ test('doubles the retry delay after each failure', async () => {
     const runTransaction = jest.spyOn(device.database, 'runTransaction').mockRejectedValue(new AppError('offline'));
     await saveAndSync(device, 'shifts', buildShift());
 
-    await advanceTime(INITIAL_RETRY_DELAY_MS * (1 + 2 + 4));
+    await advanceClock(INITIAL_RETRY_DELAY_MS * (1 + 2 + 4));
 
     expect(runTransaction).toHaveBeenCalledTimes(4);
 });
@@ -143,7 +143,7 @@ describe('a refused record', () => {
         backend.refuseWrites(false);
 
         device.appState.resume();
-        await advanceTime();
+        await advanceClock();
 
         expect(device.getState().syncErrors).toEqual({});
         expect(backend.getDocuments('shifts')).toHaveLength(1);
@@ -161,7 +161,7 @@ describe('isOffline', () => {
         backend.setHanging(true);
         await device.saveRecord('shifts', buildShift());
 
-        await advanceTime(PUSH_TIMEOUT_MS);
+        await advanceClock(PUSH_TIMEOUT_MS);
 
         expect(device.getState().isOffline).toBe(true);
     });
@@ -178,20 +178,20 @@ describe('isOffline', () => {
     test('becomes false when the server answers again', async () => {
         backend.setHanging(true);
         await device.saveRecord('shifts', buildShift());
-        await advanceTime(PUSH_TIMEOUT_MS);
+        await advanceClock(PUSH_TIMEOUT_MS);
 
         backend.setHanging(false);
-        await advanceTime(INITIAL_RETRY_DELAY_MS);
+        await advanceClock(INITIAL_RETRY_DELAY_MS);
 
         expect(device.getState()).toMatchObject({ isOffline: false, pendingCount: 0 });
     });
 });
 
 test('lastSyncedAt survives a restart without a network', async () => {
-    await advanceTime(60_000);
+    await advanceClock(60_000);
     const syncedAt = Date.now();
     device.appState.setActive(false);
-    await advanceTime(60_000);
+    await advanceClock(60_000);
 
     device = await restartDevice(backend, device, { isOnline: false });
 

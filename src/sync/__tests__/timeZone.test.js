@@ -1,31 +1,19 @@
-import { runInThisContext } from 'node:vm';
-
 import { buildShift } from '../../../dev/testing/factories';
 import {
-    advanceTime,
+    advanceClock,
     createTestBackend,
     installFakeClock,
     restartDevice,
     saveAndSync,
     startDevice,
 } from '../../../dev/testing/testDevice';
-
-// Jest gives a test a copy of process.env, and only the real one changes the time zone.
-const realEnvironment = runInThisContext('process.env');
-const INITIAL_TIME_ZONE = realEnvironment.TZ;
-
-function setTimeZone(timeZone, expectedOffsetHours) {
-    realEnvironment.TZ = timeZone;
-    expect(new Date().getTimezoneOffset()).toBe(-expectedOffsetHours * 60);
-}
+import { restoreTimeZone, setTimeZone } from '../../../dev/testing/timeZone';
 
 installFakeClock();
 
 beforeEach(() => setTimeZone('Pacific/Kiritimati', 14));
 
-afterEach(() => {
-    realEnvironment.TZ = INITIAL_TIME_ZONE;
-});
+afterEach(restoreTimeZone);
 
 test('a pending shift keeps its date and times when it syncs in another time zone', async () => {
     const backend = createTestBackend();
@@ -44,7 +32,7 @@ test('the later edit wins although its local time is a day earlier', async () =>
     const backend = createTestBackend({ shifts: [shift] });
     const offlineDevice = await startDevice(backend, { isOnline: false });
     await offlineDevice.saveRecord('shifts', { ...shift, note: 'Earlier' });
-    await advanceTime(60_000);
+    await advanceClock(60_000);
 
     setTimeZone('Pacific/Honolulu', -10);
     await saveAndSync(await startDevice(backend), 'shifts', { ...shift, note: 'Later' });

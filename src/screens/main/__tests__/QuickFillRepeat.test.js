@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRotationBlock, buildShift } from '../../../../dev/testing/factories';
-import { pickValue, press } from '../../../../dev/testing/interactions';
-import { listShiftSummaries, openQuickFill, pressDays } from '../../../../dev/testing/monthGrid';
+import { pickValue, press, pressDays } from '../../../../dev/testing/interactions';
+import { listShiftSummaries, openQuickFill } from '../../../../dev/testing/quickFillSteps';
 
 /** Selects the cycle D, N, off, off on 22–25 March. */
 async function selectCycle(options) {

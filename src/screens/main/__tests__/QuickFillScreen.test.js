@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRotationBlock, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
-import { press } from '../../../../dev/testing/interactions';
-import { listShiftSummaries, openQuickFill, pressDays } from '../../../../dev/testing/monthGrid';
+import { press, pressDays } from '../../../../dev/testing/interactions';
+import { listShiftSummaries, openQuickFill } from '../../../../dev/testing/quickFillSteps';
 import { t } from '../../../i18n';
 
 test('disables Save until a day is pressed', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShift, buildVacationDay, buildVacationDays } from '../../../../dev/testing/factories';
-import { pickValue, press, typeText } from '../../../../dev/testing/interactions';
-import { listVacationDates, openVacationTab, pressDays } from '../../../../dev/testing/monthGrid';
+import { pickValue, press, pressDays, typeText } from '../../../../dev/testing/interactions';
+import { listVacationDates, openVacationTab } from '../../../../dev/testing/vacationSteps';
 
 test('shows the full allowance and the empty state without days off', async () => {
     await openVacationTab();
