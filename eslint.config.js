@@ -37,6 +37,9 @@ function restrictImports(files, patterns) {
 
 const APP_IMPORTS = [DEVICE_IMPORTS, UNTHEMED_IMPORTS];
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'context'];
+const LAYERS_ABOVE_STORE = [...UI_LAYERS, 'background', 'export', 'widgets'];
+// The UI reaches these only by changing the store.
+const STORE_DRIVEN_LAYERS = ['background', 'sync', 'storage', 'widgets'];
 
 module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'screenshots/', 'test-results/']),
@@ -56,15 +59,22 @@ module.exports = defineConfig([
         languageOptions: { globals: { ...globals.node, ...globals.jest } },
     },
     restrictImports(['App.js', 'index.js', 'src/**'], APP_IMPORTS),
-    restrictImports(['src/screens/**'], [...APP_IMPORTS, restrictLayers('sync', 'storage', 'widgets')]),
+    restrictImports(['src/{screens,navigation}/**'], [...APP_IMPORTS, restrictLayers(...STORE_DRIVEN_LAYERS)]),
     restrictImports(
-        ['src/components/**', 'src/hooks/**'],
-        [...APP_IMPORTS, restrictLayers('screens', 'navigation', 'sync', 'storage', 'widgets')],
+        ['src/{components,hooks,context}/**'],
+        [...APP_IMPORTS, restrictLayers('screens', 'navigation', ...STORE_DRIVEN_LAYERS)],
     ),
-    restrictImports(['src/{store,storage,sync,export}/**'], [...APP_IMPORTS, restrictLayers(...UI_LAYERS)]),
+    restrictImports(['src/{background,export}/**'], [...APP_IMPORTS, restrictLayers(...UI_LAYERS)]),
+    restrictImports(['src/store/**'], [...APP_IMPORTS, restrictLayers(...LAYERS_ABOVE_STORE)]),
+    restrictImports(['src/sync/**'], [...APP_IMPORTS, restrictLayers(...LAYERS_ABOVE_STORE, 'store')]),
+    restrictImports(['src/storage/**'], [...APP_IMPORTS, restrictLayers(...LAYERS_ABOVE_STORE, 'store', 'sync')]),
     restrictImports(
         ['src/domain/**'],
-        [DEVICE_IMPORTS, REACT_IMPORTS, restrictLayers(...UI_LAYERS, 'store', 'storage', 'sync', 'services', 'i18n')],
+        [
+            DEVICE_IMPORTS,
+            REACT_IMPORTS,
+            restrictLayers(...LAYERS_ABOVE_STORE, 'store', 'storage', 'sync', 'services', 'i18n'),
+        ],
     ),
     restrictImports(['src/services/**', 'src/widgets/**'], [restrictLayers(...UI_LAYERS)]),
     {
