@@ -18,7 +18,7 @@ function getMorningRows(page) {
     return getControl(page, startsWith(`${t('common.slots.morning')} ·`));
 }
 
-test('acceptance check 5: a second morning clock-in asks to replace the first', async ({ openDevice }) => {
+test('a second morning clock-in asks to replace the first', async ({ openDevice }) => {
     const page = await openAttendance(openDevice, {
         buildDocuments: (userId) => ({ shifts: [buildShift({ userId, id: `${userId}-1`, date: TODAY })] }),
     });
@@ -33,7 +33,7 @@ test('acceptance check 5: a second morning clock-in asks to replace the first', 
     await expect(getMorningRows(page)).toHaveText([/11:20/]);
 });
 
-test('acceptance check 6: three shift days and four clock-ins show 4 of 6', async ({ openDevice }) => {
+test('three shift days and four clock-ins show 4 of 6', async ({ openDevice }) => {
     const page = await openAttendance(openDevice, {
         buildDocuments: (userId) => ({
             shifts: ['2027-03-07', '2027-03-08', '2027-03-11'].map((date) =>

@@ -4,6 +4,7 @@ import { t } from '../src/i18n';
 import { getControl, press } from './support/controls';
 import { createIntern, expect, test } from './support/emulatorTest';
 import { chooseFile, openImport } from './support/rosterImport';
+import { startTapCounter } from './support/tapCounter';
 
 const MAX_TAP_COUNT = 6;
 // The page does not see the tap on the file in the system's picker.
@@ -39,15 +40,12 @@ async function importWorkbook(page) {
 
 test('a roster file takes at most six taps from the Calendar', async ({ openDevice }) => {
     const page = await openCalendar(openDevice);
-    await page.evaluate(() => {
-        window.tapCount = 0;
-        window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-    });
+    const getTapCount = await startTapCounter(page);
 
     await importWorkbook(page);
 
     await expect(getControl(page, /April, (Day|Night)$/)).toHaveCount(SHIFT_COUNT);
-    expect((await page.evaluate(() => window.tapCount)) + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
+    expect((await getTapCount()) + SYSTEM_PICKER_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
 
 test('importing a file twice adds nothing', async ({ openDevice }) => {

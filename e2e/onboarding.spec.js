@@ -5,9 +5,7 @@ import { t } from '../src/i18n';
 import { getControl, pickValue, press, startsWith, typeText } from './support/controls';
 import { expect, signIn, test } from './support/emulatorTest';
 
-test('acceptance check 1: onboarding with Kasr Aini lists the template and shows the current block', async ({
-    openDevice,
-}) => {
+test('onboarding with Kasr Aini lists the template and shows the current block', async ({ openDevice }) => {
     // Day 101 of the internship is in week 2 of the second block.
     const internshipStart = addDaysToDate(toDateKey(new Date()), -100);
     const user = await createUser();

@@ -3,22 +3,16 @@ import { t } from '../src/i18n';
 import { getControl, press } from './support/controls';
 import { createIntern, expect, test } from './support/emulatorTest';
 import { pressDays } from './support/monthGrid';
+import { startTapCounter } from './support/tapCounter';
 
 const MAX_TAP_COUNT = 25;
-
-function startCountingTaps(page) {
-    return page.evaluate(() => {
-        window.tapCount = 0;
-        document.addEventListener('pointerdown', () => window.tapCount++, { capture: true });
-    });
-}
 
 test('enters 20 shifts of three types from the Calendar in at most 25 taps', async ({ openDevice }) => {
     // A new user's count is the highest, because the first save also offers reminders.
     const notifications = { permission: 'undetermined' };
     const page = await openDevice({ user: await createIntern(), now: toLocalDate('2027-03-10'), notifications });
     await page.setViewportSize({ width: 360, height: 640 });
-    await startCountingTaps(page);
+    const getTapCount = await startTapCounter(page);
 
     await press(page, t('calendar.quickFill'));
     await getControl(page, t('quickFill.repeat')).waitFor();
@@ -33,5 +27,5 @@ test('enters 20 shifts of three types from the Calendar in at most 25 taps', asy
     await expect(getControl(page, / March, Day$/)).toHaveCount(7);
     await expect(getControl(page, / March, Night$/)).toHaveCount(7);
     await expect(getControl(page, / March, Day work$/)).toHaveCount(6);
-    expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(MAX_TAP_COUNT);
+    expect(await getTapCount()).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });

@@ -21,7 +21,7 @@ async function openWithNightShift(openDevice) {
     return page;
 }
 
-test("acceptance check 2: the widget shows a new Night shift as today's", async ({ openDevice }) => {
+test("the widget shows a new Night shift as today's", async ({ openDevice }) => {
     const page = await openWithNightShift(openDevice);
 
     await toggleHomeScreen(page);
@@ -29,7 +29,7 @@ test("acceptance check 2: the widget shows a new Night shift as today's", async 
     await expect(getRegion(page, 'Small widget')).toHaveText(/^TODAYNNight20:00–08:00/);
 });
 
-test('acceptance check 4: the notification appears one hour before the start', async ({ openDevice }) => {
+test('the notification appears one hour before the start', async ({ openDevice }) => {
     const page = await openWithNightShift(openDevice);
     await toggleHomeScreen(page);
     await advanceClockTo(page, '18:59');
@@ -40,7 +40,7 @@ test('acceptance check 4: the notification appears one hour before the start', a
     await expect(getRegion(page, 'Delivered notifications')).toHaveText('Night shift in 1 hour20:00–08:00');
 });
 
-test('acceptance check 4: a deleted shift has no notification', async ({ openDevice }) => {
+test('a deleted shift has no notification', async ({ openDevice }) => {
     const page = await openWithNightShift(openDevice);
     await press(page, startsWith(TODAY_LABEL));
     await press(page, 'Edit');

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAdminAuth, readUserDocuments } from '../dev/emulators/admin';
+import { buildSharedShiftDocument } from '../dev/seed/serverDocuments';
 import { buildClockIn, buildRotationBlock, buildShift, buildVacationDay } from '../dev/testing/factories';
 import { getMonthKey, toDateKey } from '../src/domain/dates';
 import { RECORD_SCHEMAS } from '../src/domain/recordSchemas';
 import { SHIFT_TYPES } from '../src/domain/shifts';
 import { t } from '../src/i18n';
 import { formatDate } from '../src/i18n/format';
-import { buildSharedShift } from '../src/sync/push';
 import { getControl, press, startsWith } from './support/controls';
 import { createIntern, expect, test } from './support/emulatorTest';
 
@@ -21,7 +21,7 @@ function buildDocuments(userId) {
     const shifts = SHIFT_TYPES.map((type) => buildShift({ id: randomUUID(), userId, type, date: DATES_BY_TYPE[type] }));
     return {
         shifts,
-        sharedShifts: shifts.map((shift) => ({ ...buildSharedShift(shift), id: shift.id })),
+        sharedShifts: shifts.map(buildSharedShiftDocument),
         clockIns: [buildClockIn({ userId })],
         vacationDays: [buildVacationDay({ userId, date: '2027-04-20' })],
         rotationBlocks: [buildRotationBlock({ id: randomUUID(), userId })],
@@ -61,7 +61,7 @@ async function deleteAccount(page) {
     await getControl(page, t('auth.signIn')).waitFor();
 }
 
-test('acceptance check 11: every tab renders dark', async ({ openDevice }) => {
+test('every tab renders dark', async ({ openDevice }) => {
     const page = await openDevice({ user: await createIntern({ buildDocuments }) });
     expect(await measureBrightness(page)).toBeGreaterThan(MAX_DARK_BRIGHTNESS);
 
@@ -74,7 +74,7 @@ test('acceptance check 11: every tab renders dark', async ({ openDevice }) => {
     }
 });
 
-test('acceptance check 11: shift types stay readable by label in the dark theme', async ({ openDevice }) => {
+test('shift types stay readable by label in the dark theme', async ({ openDevice }) => {
     const page = await openDevice({ user: await createIntern({ buildDocuments }) });
 
     await selectDarkTheme(page);

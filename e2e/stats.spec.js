@@ -24,7 +24,7 @@ async function openStats(openDevice) {
     return page;
 }
 
-test('acceptance check 7: the total is 3 and the breakdown 2/1/0', async ({ openDevice }) => {
+test('the total is 3 and the breakdown 2/1/0', async ({ openDevice }) => {
     const page = await openStats(openDevice);
 
     await expect(getControl(page, startsWith('Total shifts'), 'group')).toHaveText('3Total shifts · 36 h');

@@ -6,7 +6,7 @@ import { pressDays } from './support/monthGrid';
 
 const NOW = toLocalDate('2027-03-10');
 
-test('acceptance check 8: a three-day range leaves 7 of 10 days, also on a second device', async ({ openDevice }) => {
+test('a three-day range leaves 7 of 10 days, also on a second device', async ({ openDevice }) => {
     const user = await createIntern({ profile: { vacationAllowance: { year1: 10, year2: 10 } } });
     const page = await openDevice({ user, now: NOW });
     await press(page, t('common.tabs.Vacation'), 'tab');

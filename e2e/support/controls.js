@@ -29,8 +29,13 @@ export async function pickValue(page, name, value) {
     await press(page, t('common.done'));
 }
 
+/** Matches the cell of `date` on each mounted month grid: the Calendar's first, and the top screen's last. */
+export function getDayCells(page, date) {
+    return getControl(page, startsWith(formatDate(date, 'long')));
+}
+
 export function getDayCell(page, date) {
-    return getControl(page, startsWith(formatDate(date, 'long'))).first();
+    return getDayCells(page, date).first();
 }
 
 export function getTodayCell(page) {
