@@ -27,7 +27,12 @@ module.exports = defineConfig({
     },
     webServer: { command: 'node dev/scripts/servePreview.js', port: webPort, timeout: 600_000 },
     projects: [
-        { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+        {
+            name: 'e2e',
+            testDir: 'e2e',
+            testIgnore: 'screenshots/**',
+            use: { contextOptions: { reducedMotion: 'reduce' } },
+        },
         ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({ name, testDir: 'e2e/screenshots', use })),
     ],
 });
