@@ -1,12 +1,6 @@
-import { findRotationBlock } from '../rotations';
-import {
-    buildShiftDraft,
-    findOverlappingShift,
-    getShiftEndDate,
-    isActiveShift,
-    listOverlappingShifts,
-    sortShifts,
-} from '../shifts';
+import { getDepartmentOnDate } from '../rotations';
+import { buildShiftDraft, findOverlappingShift, isActiveShift, listOverlappingShifts, sortShifts } from '../shifts';
+import { isShiftOnDates } from '../vacation';
 import { getLabelKey } from './labels';
 
 /** The choice for a label that the user does not work, stored beside the shift types in `labelTypes`. */
@@ -39,7 +33,7 @@ function buildItems({ entries, labelTypes, profile, rotationBlocks }) {
     for (const { date, type: knownType, label, hours } of entries) {
         const type = knownType ?? getChosenType(label, labelTypes);
         if (type && type !== NOT_A_SHIFT) {
-            const department = findRotationBlock(rotationBlocks, date)?.department;
+            const department = getDepartmentOnDate(rotationBlocks, date);
             const shift = { ...buildShiftDraft({ date, type, profile, department }), ...hours };
             itemsByKey.set(getItemKey(shift), { key: getItemKey(shift), shift, hasWrittenHours: Boolean(hours) });
         }
@@ -67,7 +61,7 @@ function classifyItem(item, { savedShifts, vacationDates, newShifts }) {
     if (sameShifts.length > 0) {
         return { status: 'cancelled' };
     }
-    if (vacationDates.has(item.shift.date) || vacationDates.has(getShiftEndDate(item.shift))) {
+    if (isShiftOnDates(item.shift, vacationDates)) {
         return { status: 'vacation' };
     }
     const otherShift = findOverlappingShift(item.shift, newShifts);
@@ -80,7 +74,7 @@ function classifyItem(item, { savedShifts, vacationDates, newShifts }) {
  * roster), `cancelled` (the user cancelled this shift) or `vacation`.
  */
 export function buildPreviewItems({ entries, labelTypes, profile, rotationBlocks, savedShifts, vacationDays }) {
-    const vacationDates = new Set(vacationDays.map((vacationDay) => vacationDay.date));
+    const vacationDates = vacationDays.map((vacationDay) => vacationDay.date);
     const newShifts = [];
     return buildItems({ entries, labelTypes, profile, rotationBlocks }).map((item) => {
         const classification = classifyItem(item, { savedShifts, vacationDates, newShifts });

@@ -66,6 +66,12 @@ describe('buildPreviewItems', () => {
         expect(buildItems({ entries, vacationDays: [buildVacationDay()] })).toMatchObject([{ status: 'vacation' }]);
     });
 
+    test('does not flag a shift that ends at 00:00 before a vacation day', () => {
+        const entries = [buildEntry({ date: '2027-03-09', hours: { start: '16:00', end: '00:00' } })];
+
+        expect(buildItems({ entries, vacationDays: [buildVacationDay()] })).toMatchObject([{ status: 'new' }]);
+    });
+
     test.each([
         [{}, []],
         [{ er: NOT_A_SHIFT }, []],
