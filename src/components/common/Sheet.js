@@ -1,5 +1,6 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useTheme } from '@shopify/restyle';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n';
@@ -28,14 +29,29 @@ function Handle() {
 }
 
 function Backdrop(props) {
+    const { close } = useBottomSheet();
+    const closeSheet = () => close();
+
+    // The library's own button always has an English hint, and VoiceOver activates it by tapping its centre, which a
+    // tall sheet covers with other controls. `onAccessibilityTap` replaces that tap.
     return (
         <BottomSheetBackdrop
             {...props}
             appearsOnIndex={0}
             disappearsOnIndex={-1}
-            accessibilityLabel={t('common.close')}
-            accessibilityHint=""
-        />
+            pressBehavior="none"
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+        >
+            <Pressable
+                role="button"
+                aria-label={t('common.close')}
+                onPress={closeSheet}
+                onAccessibilityTap={closeSheet}
+                style={StyleSheet.absoluteFill}
+            />
+        </BottomSheetBackdrop>
     );
 }
 
