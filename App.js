@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { startBackgroundSync } from './src/background/backgroundSync';
+import Box from './src/components/common/Box';
 import ScreenErrorBoundary from './src/components/common/ScreenErrorBoundary';
 import AppThemeProvider from './src/context/AppThemeProvider';
 import ClockProvider from './src/context/ClockProvider';
@@ -40,17 +41,20 @@ export default function App({ services }) {
     return (
         <ServicesContext value={services}>
             <SessionContext value={session}>
-                <GestureHandlerRootView onLayout={() => services.splashScreen.hide()}>
+                <GestureHandlerRootView>
                     <SafeAreaProvider>
                         <KeyboardProvider>
                             <AppThemeProvider>
-                                <ClockProvider>
-                                    <ScreenErrorBoundary>
-                                        <PasswordPromptProvider>
-                                            <RootNavigator />
-                                        </PasswordPromptProvider>
-                                    </ScreenErrorBoundary>
-                                </ClockProvider>
+                                {/* An outer view is laid out empty, while SafeAreaProvider waits for the insets. */}
+                                <Box testID="app-content" flex={1} onLayout={() => services.splashScreen.hide()}>
+                                    <ClockProvider>
+                                        <ScreenErrorBoundary>
+                                            <PasswordPromptProvider>
+                                                <RootNavigator />
+                                            </PasswordPromptProvider>
+                                        </ScreenErrorBoundary>
+                                    </ClockProvider>
+                                </Box>
                             </AppThemeProvider>
                         </KeyboardProvider>
                     </SafeAreaProvider>

@@ -1,4 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Toast from '../components/common/Toast';
 import { formatError } from '../i18n/format';
@@ -9,6 +11,10 @@ const LONG_TOAST_DURATION_MS = 8000;
 
 export default function ToastProvider({ bottomOffset, children }) {
     const [activeToast, setActiveToast] = useState(null);
+    const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((state) => state.height);
+    // The keyboard covers the window instead of resizing it, so a toast rises by as much as a screen's footer does.
+    const keyboardOffset = Math.max(keyboardHeight - insets.bottom, 0);
 
     const toast = useMemo(
         () => ({
@@ -40,7 +46,7 @@ export default function ToastProvider({ bottomOffset, children }) {
                     key={activeToast.message}
                     message={activeToast.message}
                     isError={activeToast.isError}
-                    bottomOffset={bottomOffset}
+                    bottomOffset={bottomOffset + keyboardOffset}
                     onDismiss={() => setActiveToast(null)}
                     onUndoPress={activeToast.undo && handleUndoPress}
                 />
