@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { ROOT_DIRECTORY, buildToolEnvironment } from '../scripts/processes';
 
-export const BUILD_TIMEOUT_MS = 600_000;
+export const BUILD_TIMEOUT_MS = 1_200_000;
 
 /** Without Jest's variables, which would change what Babel emits. */
 export const EXPO_ENV = {

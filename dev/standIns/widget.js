@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getWidgetContent } from '../../src/widgets/widgetContent';
 
-/** Stands in for src/services/widget.*.js. `store` holds the last `{ snapshot }`. */
+/** Stands in for src/services/widget.js. `store` holds the last `{ snapshot }`. */
 export function createFakeWidget() {
     const store = createStore(() => ({ snapshot: null }));
     return {

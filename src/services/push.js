@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-/** The specification's `PushService`, on the device's own APNs or FCM token. No vendor relays it. */
+/** `PushService` on the device's own APNs or FCM token. No vendor relays it. */
 export function createPushService() {
     return {
         platform: Platform.OS,

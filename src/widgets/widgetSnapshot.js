@@ -6,7 +6,7 @@ import { isRightToLeft, t } from '../i18n';
 import { formatDate, formatDepartment, formatShiftType, formatTimeRange } from '../i18n/format';
 
 /** The number of days after today for which the widget stays correct with the app closed. */
-export const WIDGET_DAY_COUNT = 30;
+const WIDGET_DAY_COUNT = 30;
 
 function buildSnapshotShift({ date, type, start, end, department }) {
     const title = formatShiftType(type);

@@ -49,7 +49,7 @@ beforeAll(() => {
 afterAll(() => fs.rmSync(outputDirectory, { recursive: true }));
 
 describe.each([
-    ['ios', ['src/services/widget.ios.js', 'src/widgets/IosWidget.js']],
+    ['ios', ['src/services/widget.js', 'src/widgets/IosWidget.js']],
     ['android', ['src/services/widget.android.js', 'src/widgets/AndroidWidget.js']],
 ])('the %s release bundle', (platform, expectedWidgetPaths) => {
     let bundle;
@@ -59,7 +59,7 @@ describe.each([
     });
 
     test("holds its own platform's widget only", () => {
-        const widgetPaths = bundle.modulePaths.filter((name) => /^src\/.*(widget\.\w+|Widget)\.js$/.test(name));
+        const widgetPaths = bundle.modulePaths.filter((name) => /^src\/.*(\/widget(\.\w+)?|Widget)\.js$/.test(name));
 
         expect(widgetPaths.sort()).toEqual(expectedWidgetPaths);
     });

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createPickers as createAndroidPickers } from '../pickers.android';
-import { createPickers as createIosPickers } from '../pickers.ios';
+import { createPickers as createIosPickers } from '../pickers.js';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,

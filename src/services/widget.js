@@ -1,3 +1,4 @@
+// The iOS adapter; Android's is widget.android.js. It has no suffix so that the dev entry resolves in a browser too.
 import { createWidget as createNativeWidget } from 'expo-widgets';
 
 import { DARK_WIDGET_COLORS, LIGHT_WIDGET_COLORS } from '../widgets/widgetColors';

@@ -1,3 +1,4 @@
+// The iOS adapter; Android's is pickers.android.js. It has no suffix so that the dev entry resolves in a browser too.
 import DateTimePicker from '@react-native-community/datetimepicker';
 
 import { getLanguage } from '../i18n';
