@@ -36,3 +36,10 @@ export function groupBy(items, getKey) {
     }
     return itemsByKey;
 }
+
+/** Returns the fields of `values` that differ from those of `initialValues`. */
+export function pickChangedFields(values, initialValues) {
+    return Object.fromEntries(
+        Object.entries(values).filter(([name, value]) => !isDeepEqual(value, initialValues[name])),
+    );
+}

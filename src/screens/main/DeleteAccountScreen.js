@@ -13,6 +13,7 @@ import RowGroup from '../../components/common/RowGroup';
 import SectionLabel from '../../components/common/SectionLabel';
 import StackScreen from '../../components/common/StackScreen';
 import Text from '../../components/common/Text';
+import { findNextOwner } from '../../domain/groups';
 import { useAction } from '../../hooks/useAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useSession, useSessionState } from '../../hooks/useSession';
@@ -37,12 +38,12 @@ function selectRecordCounts({ shifts, clockIns, vacationDays, rotationBlocks }) 
     };
 }
 
-/** `members` is in joining order, and the server passes ownership to the first of those who remain. */
-function formatGroupOutcome({ name, ownerId, members }, userId) {
+function formatGroupOutcome(group, userId) {
+    const { name, ownerId } = group;
     if (ownerId !== userId) {
         return t('account.deletion.groupOutcomes.left', { group: name });
     }
-    const nextOwner = members.find((member) => member.id !== userId);
+    const nextOwner = findNextOwner(group);
     return nextOwner
         ? t('account.deletion.groupOutcomes.transferred', { group: name, owner: nextOwner.displayName })
         : t('account.deletion.groupOutcomes.deleted', { group: name });

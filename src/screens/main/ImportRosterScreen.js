@@ -31,10 +31,11 @@ export default function ImportRosterScreen({ navigation, route }) {
         const dates = shifts.map((shift) => shift.date);
         const { monthKey } = findMainMonth(dates);
         showCalendar(dates.find((date) => getMonthKey(date) === monthKey));
-        toast.show(t('roster.added', { count: shifts.length }), { undo });
         if (shifts.some((shift) => shift.reminderMin !== null)) {
             await offerReminders();
         }
+        // The toast follows the offer, whose dialog would otherwise cover Undo until it expires.
+        toast.show(t('roster.added', { count: shifts.length }), { undo });
     });
 
     if (!rosterSource.source) {

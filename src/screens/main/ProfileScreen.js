@@ -1,9 +1,12 @@
+import { useState } from 'react';
+
 import Button from '../../components/common/Button';
 import SectionLabel from '../../components/common/SectionLabel';
 import StackScreen from '../../components/common/StackScreen';
 import SyncError from '../../components/common/SyncError';
 import InternshipFields from '../../components/profile/InternshipFields';
 import NameField from '../../components/profile/NameField';
+import { pickChangedFields } from '../../domain/collections';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfileForm } from '../../hooks/useProfileForm';
@@ -19,12 +22,15 @@ export default function ProfileScreen() {
     const profile = useProfile();
     const blocks = useUserState((state) => state.rotationBlocks);
     const offerRebuild = useRebuildOffer();
-    const form = useProfileForm(profile);
+    const [initialProfile] = useState(profile);
+    const form = useProfileForm(initialProfile);
     const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
     const save = useAction(
-        form.handleSubmit(async (fields) => {
-            const shouldRebuild = await offerRebuild({ ...profile, blocks }, fields);
+        form.handleSubmit(async (values) => {
+            // A sync may have changed the other fields while the form was open.
+            const fields = pickChangedFields(values, initialProfile);
+            const shouldRebuild = await offerRebuild({ ...profile, blocks }, { ...profile, ...fields });
             if (shouldRebuild === undefined) {
                 return;
             }

@@ -14,7 +14,8 @@ import ShiftDetailRows from '../../components/shifts/ShiftDetailRows';
 import ShiftTypePicker from '../../components/shifts/ShiftTypePicker';
 import { getDayRange } from '../../domain/dates';
 import { MAX_NOTE_LENGTH } from '../../domain/recordSchemas';
-import { REMINDER_MINUTES, findOverlappingShift, getShiftEndDate } from '../../domain/shifts';
+import { REMINDER_MINUTES, findOverlappingShift } from '../../domain/shifts';
+import { isShiftOnDates } from '../../domain/vacation';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordsAroundRange } from '../../hooks/useRecordsAroundRange';
@@ -24,7 +25,7 @@ import { useShiftForm } from '../../hooks/useShiftForm';
 import { useUserStore } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
-import { saveShifts } from '../../store/actions/shiftActions';
+import { saveShiftEdit, saveShifts } from '../../store/actions/shiftActions';
 
 /** Route params: `{ shift }` edits a saved shift and `{ date }` adds one. */
 export default function ShiftEditorScreen({ route }) {
@@ -38,11 +39,13 @@ export default function ShiftEditorScreen({ route }) {
 
     const { shifts, vacationDays } = useRecordsAroundRange(getDayRange(shift.date));
     const overlappingShift = findOverlappingShift(shift, shifts);
-    const vacationDay = vacationDays.find((day) => day.date === shift.date || day.date === getShiftEndDate(shift));
+    const vacationDay = vacationDays.find((day) => isShiftOnDates(shift, [day.date]));
 
     const save = useAction(
         form.handleSubmit(async (values) => {
-            await saveShifts(userStore, [{ ...shift, ...values }]);
+            await (savedShift
+                ? saveShiftEdit(userStore, savedShift, values)
+                : saveShifts(userStore, [{ ...shift, ...values }]));
             leaveScreen();
             if (values.reminderMin !== null) {
                 await offerReminders();

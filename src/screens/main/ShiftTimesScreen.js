@@ -4,7 +4,7 @@ import Button from '../../components/common/Button';
 import StackScreen from '../../components/common/StackScreen';
 import Text from '../../components/common/Text';
 import ShiftTimesCard from '../../components/settings/ShiftTimesCard';
-import { isDeepEqual } from '../../domain/collections';
+import { isDeepEqual, pickChangedFields } from '../../domain/collections';
 import { DEFAULT_SHIFT_TIMES, SHIFT_TYPES } from '../../domain/shifts';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -15,10 +15,12 @@ import { updateProfile } from '../../store/actions/profileActions';
 export default function ShiftTimesScreen() {
     const userStore = useUserStore();
     const { defaultShiftTimes } = useProfile();
-    const [timesByType, setTimesByType] = useState(defaultShiftTimes);
-    const leaveScreen = useDiscardGuard(!isDeepEqual(timesByType, defaultShiftTimes));
+    const [initialTimes] = useState(defaultShiftTimes);
+    const [timesByType, setTimesByType] = useState(initialTimes);
+    const leaveScreen = useDiscardGuard(!isDeepEqual(timesByType, initialTimes));
     const save = useAction(async () => {
-        await updateProfile(userStore, { defaultShiftTimes: timesByType });
+        const changedTimes = pickChangedFields(timesByType, initialTimes);
+        await updateProfile(userStore, { defaultShiftTimes: { ...defaultShiftTimes, ...changedTimes } });
         leaveScreen();
     });
 

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '../../domain/collections';
 import { expandRange, getDayRange } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 import { findOverlappingShift, isOvernight } from '../../domain/shifts';
@@ -35,6 +36,15 @@ export function updateShift(userStore, shift, fields) {
         const storedShift = selectRecord(state.shifts, shift) ?? shift;
         return buildShiftChanges(state, [{ ...storedShift, ...fields }]);
     });
+}
+
+/** Saves the `values` that differ from `initialShift`, so that an open editor does not revert a synced edit. */
+export function saveShiftEdit(userStore, initialShift, values) {
+    const changedFields = pickChangedFields(values, initialShift);
+    // A start from one edit and an end from another could make a shift that nobody entered.
+    const hours = { type: values.type, start: values.start, end: values.end };
+    const hasHoursChanged = Object.keys(hours).some((name) => name in changedFields);
+    return updateShift(userStore, initialShift, { ...changedFields, ...(hasHoursChanged && hours) });
 }
 
 export function cancelShift(userStore, shift) {

@@ -141,6 +141,14 @@ test('warns about a shift on a vacation day', async () => {
     expect(screen.getByText(/^Wed 10 Mar is one of your vacation days/)).toBeOnTheScreen();
 });
 
+test('does not warn about a shift that ends at 00:00 before a vacation day', async () => {
+    await openNewShift({ vacationDays: [buildVacationDay({ date: '2027-03-11' })] });
+
+    await pickValue(/^Ends/, '00:00');
+
+    expect(screen.queryByText(/is one of your vacation days/)).toBeNull();
+});
+
 test('updates the edited shift under its id', async () => {
     const shift = buildShift();
     const app = await openSavedShift(shift);

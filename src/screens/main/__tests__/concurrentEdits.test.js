@@ -1,0 +1,75 @@
+import { act } from '@testing-library/react-native';
+
+import { buildShift } from '../../../../dev/testing/factories';
+import { advanceTime, pickValue, press, typeText } from '../../../../dev/testing/interactions';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { DEFAULT_SHIFT_TIMES } from '../../../domain/shifts';
+
+/** Sets `fields` on the only record of `collection` on the server, as another phone's push does. */
+async function editRemotely(app, collection, fields) {
+    const [{ syncedAt, ...record }] = app.listSyncedRecords(collection);
+    await act(async () =>
+        app.backend.seedDocuments({ [collection]: [{ ...record, ...fields, updatedAt: Date.now() }] }),
+    );
+    await advanceTime();
+}
+
+describe('the Shift editor', () => {
+    async function openSavedShift() {
+        const app = await renderApp({ shifts: [buildShift()] });
+        await press(/^Wednesday 10 March/);
+        await press('Edit');
+        return app;
+    }
+
+    test.each([{ status: 'cancelled' }, { note: 'Swapped with Omar' }])(
+        'keeps %j from another phone',
+        async (fields) => {
+            const app = await openSavedShift();
+            await pickValue(/^Ends/, '18:30');
+            await editRemotely(app, 'shifts', fields);
+
+            await press('Save shift');
+
+            expect(app.listSyncedRecords('shifts')).toMatchObject([{ ...fields, end: '18:30' }]);
+        },
+    );
+
+    test('saves the type and both times together when one of them was edited', async () => {
+        const app = await openSavedShift();
+        await pickValue(/^Ends/, '18:30');
+        await editRemotely(app, 'shifts', { type: 'night', ...DEFAULT_SHIFT_TIMES.night, endsNextDay: true });
+
+        await press('Save shift');
+
+        expect(app.listSyncedRecords('shifts')).toMatchObject([{ type: 'day', start: '08:00', end: '18:30' }]);
+    });
+});
+
+test('the Profile screen keeps an allowance from another phone', async () => {
+    const vacationAllowance = { year1: 21, year2: 10 };
+    const app = await renderApp();
+    await press('Settings');
+    await press(/^Salma Hassan/);
+    await typeText('Your name', 'Salma H.');
+    await editRemotely(app, 'profiles', { vacationAllowance });
+
+    await press('Save profile');
+
+    expect(app.listSyncedRecords('profiles')).toMatchObject([{ displayName: 'Salma H.', vacationAllowance }]);
+});
+
+test("the shift times screen keeps another type's times from another phone", async () => {
+    const night = { start: '21:00', end: '09:00' };
+    const app = await renderApp();
+    await press('Settings');
+    await press('Shift times');
+    await pickValue('Day, Starts, 08:00', '07:30');
+    await editRemotely(app, 'profiles', { defaultShiftTimes: { ...DEFAULT_SHIFT_TIMES, night } });
+
+    await press('Save');
+
+    expect(app.listSyncedRecords('profiles')).toMatchObject([
+        { defaultShiftTimes: { day: { start: '07:30' }, night } },
+    ]);
+});
