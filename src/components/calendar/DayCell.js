@@ -10,9 +10,10 @@ import DayNumber from './DayNumber';
 import GridChip from './GridChip';
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 1, borderRadius: 10 },
+    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 3 },
     cellWithoutNumber: { justifyContent: 'center' },
-    marks: { height: 11, flexDirection: 'row', alignItems: 'center' },
+    selection: { position: 'absolute', top: 1, bottom: 1, start: 1, end: 1, borderWidth: 1, borderRadius: 10 },
+    marks: { height: 9, flexDirection: 'row', alignItems: 'center' },
     pressed: { opacity: 0.5 },
 });
 
@@ -43,13 +44,7 @@ function DayCell({
         warning,
         description,
     ]);
-    const selectedStyle = {
-        backgroundColor: colors.primaryContainer,
-        outlineColor: colors.primary,
-        outlineStyle: 'solid',
-        outlineWidth: 1.5,
-        outlineOffset: -1.5,
-    };
+    const selectionColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
     return (
         <Pressable
@@ -57,17 +52,13 @@ function DayCell({
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onPress(date)}
-            style={({ pressed }) => [
-                styles.cell,
-                !hasNumber && styles.cellWithoutNumber,
-                isSelected && selectedStyle,
-                pressed && styles.pressed,
-            ]}
+            style={({ pressed }) => [styles.cell, !hasNumber && styles.cellWithoutNumber, pressed && styles.pressed]}
         >
+            {isSelected && <View style={[styles.selection, selectionColors]} />}
             {hasNumber && <DayNumber date={date} isToday={isToday} />}
-            {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} />}
+            {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} isInset={isSelected} />}
             <View style={styles.marks}>
-                {Boolean(warning) && <TriangleAlert size={11} strokeWidth={2.6} color={colors.danger} />}
+                {Boolean(warning) && <TriangleAlert size={10} strokeWidth={2.6} color={colors.danger} />}
                 {clockInCount > 0 && <ClockInTicks count={clockInCount} />}
             </View>
         </Pressable>

@@ -10,8 +10,9 @@ import Text from '../common/Text';
 
 const styles = StyleSheet.create({
     chip: { alignSelf: 'stretch', height: 22, marginHorizontal: 1, flexDirection: 'row', borderRadius: 7, gap: 1.5 },
+    insetChip: { height: 18, marginHorizontal: 3.5, borderRadius: 6, gap: 1 },
     splitChip: { overflow: 'hidden' },
-    segment: { flex: 1 },
+    segment: { flexGrow: 1, flexShrink: 1 },
     centered: { alignItems: 'center', justifyContent: 'center' },
 });
 
@@ -23,15 +24,19 @@ function renderLabel(type, fontSize) {
     );
 }
 
-/** The chip of a grid cell. `chipTypes` is a comma-separated list: several types split the chip and drop their icons. */
-function GridChip({ chipTypes }) {
+/**
+ * The chip of a grid cell. `chipTypes` is a comma-separated list: several types split the chip and drop their icons.
+ * `isInset` shrinks it to fit inside a selected cell's outline.
+ */
+function GridChip({ chipTypes, isInset = false }) {
     const { colors } = useTheme();
     const types = chipTypes.split(',');
+    const chipStyle = [styles.chip, isInset && styles.insetChip];
     const getBackgroundStyle = (type) => ({ backgroundColor: colors[TONES[type].background] });
 
     if (types.length > 1) {
         return (
-            <View style={[styles.chip, styles.splitChip]}>
+            <View style={[chipStyle, styles.splitChip]}>
                 {types.map((type, index) => (
                     <View key={index} style={[styles.segment, styles.centered, getBackgroundStyle(type)]}>
                         {renderLabel(type, 9)}
@@ -43,9 +48,9 @@ function GridChip({ chipTypes }) {
 
     const [type] = types;
     // The Arabic labels are whole words.
-    const fontSize = isRightToLeft() ? 10 : 11;
+    const fontSize = isRightToLeft() || isInset ? 10 : 11;
     return (
-        <View style={[styles.chip, styles.centered, getBackgroundStyle(type)]}>
+        <View style={[chipStyle, styles.centered, getBackgroundStyle(type)]}>
             <Svg width={11} height={11} viewBox="0 0 24 24">
                 <Path
                     d={CHIP_ICON_PATHS[type]}
