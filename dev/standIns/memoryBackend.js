@@ -1,3 +1,4 @@
+import { AppError } from '../../src/domain/errors';
 import { RECORD_SCHEMAS } from '../../src/domain/recordSchemas';
 import { buildSharedShift } from '../../src/domain/sharedShifts';
 import { createMemoryAuth } from './memoryBackend/auth';
@@ -60,6 +61,8 @@ export function createMemoryBackend({ getNow = () => Date.now() } = {}) {
         setHanging: server.isHanging.set,
         /** `handler(data)` answers in place of the callable `name`, and may throw. `null` restores the default. */
         scriptCallable: (name, handler) => server.scriptedCallables.set(name, handler),
+        /** Makes the callable `name` reject with `AppError(code)`, a class that a Playwright spec cannot pass to the page. */
+        refuseCallable: (name, code) => server.scriptedCallables.set(name, () => Promise.reject(new AppError(code))),
         /** Signs the user out of every client, as Auth does after a password reset. */
         revokeSessions: (userId) => server.revocation.set({ userId }),
     };

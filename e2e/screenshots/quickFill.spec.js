@@ -40,4 +40,7 @@ test('filling and repeating', async ({ page, openScenario, capture }) => {
     await capture('08-notices');
     await press(page, t('quickFill.save', { count: 11 }));
     await capture('09-saved');
+    await press(page, t('calendar.quickFill'));
+    await pressDays(page, '2027-01', [2]);
+    await capture('10-already-saved');
 });
