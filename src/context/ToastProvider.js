@@ -18,8 +18,9 @@ export default function ToastProvider({ bottomOffset, children }) {
 
     const toast = useMemo(
         () => ({
-            show: (message, { undo } = {}) => setActiveToast({ message, undo, isError: false }),
-            showError: (error) => setActiveToast({ message: formatError(error), isError: true }),
+            show: (message, { undo } = {}) => setActiveToast({ message, undo, kind: 'success' }),
+            showInfo: (message) => setActiveToast({ message, kind: 'info' }),
+            showError: (error) => setActiveToast({ message: formatError(error), kind: 'error' }),
         }),
         [],
     );
@@ -28,7 +29,8 @@ export default function ToastProvider({ bottomOffset, children }) {
         if (!activeToast) {
             return undefined;
         }
-        const durationMs = activeToast.undo || activeToast.isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
+        const durationMs =
+            activeToast.undo || activeToast.kind === 'error' ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
         const timer = setTimeout(() => setActiveToast(null), durationMs);
         return () => clearTimeout(timer);
     }, [activeToast]);
@@ -45,7 +47,7 @@ export default function ToastProvider({ bottomOffset, children }) {
                 <Toast
                     key={activeToast.message}
                     message={activeToast.message}
-                    isError={activeToast.isError}
+                    kind={activeToast.kind}
                     bottomOffset={bottomOffset + keyboardOffset}
                     onDismiss={() => setActiveToast(null)}
                     onUndoPress={activeToast.undo && handleUndoPress}

@@ -1,6 +1,6 @@
 import { hasTemplate } from '../domain/rotationTemplates';
 import { t } from '../i18n';
-import { formatDate } from '../i18n/format';
+import { formatInlineDate } from '../i18n/format';
 import { useDialog } from './useDialog';
 
 /**
@@ -19,7 +19,7 @@ export function useRebuildOffer() {
         const sentences = [
             t('rotations.rebuild.message', {
                 programme: t(`onboarding.programmes.${next.programme}`),
-                date: formatDate(next.internshipStart, 'dayMonthYear'),
+                date: formatInlineDate(next.internshipStart, 'dayMonthYear'),
             }),
             manualCount > 0 && t('rotations.rebuild.manualCount', { count: manualCount }),
         ];

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 
 import { ToastContext } from '../context/contexts';
 
-/** Returns `{ show(message, { undo }), showError(error) }`. */
+/** Returns `{ show(message, { undo }), showInfo(message), showError(error) }`. */
 export function useToast() {
     return useContext(ToastContext);
 }

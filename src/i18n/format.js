@@ -43,6 +43,11 @@ export function formatDate(date, style = 'short') {
     return format(toLocalDate(date), DATE_PATTERNS[language][style], { locale: LOCALES[language] });
 }
 
+/** Formats a date for a sentence, with no-break spaces so that it does not wrap across lines. */
+export function formatInlineDate(date, style) {
+    return formatDate(date, style).replace(/ /g, '\u00a0');
+}
+
 export function formatMonth(monthKey, style = 'monthYear') {
     return formatDate(`${monthKey}-01`, style);
 }
@@ -67,6 +72,11 @@ export function formatDateRange({ startDate, endDate }, style = 'dayMonth') {
 /** Keeps `text` in left-to-right order inside a right-to-left sentence, with the Unicode isolates LRI and PDI. */
 export function isolateLeftToRight(text) {
     return isRightToLeft() ? `\u2066${text}\u2069` : text;
+}
+
+/** Lets users' `text` keep its own direction in the right-to-left interface, with the Unicode isolates FSI and PDI. */
+export function isolateText(text) {
+    return isRightToLeft() ? `\u2068${text}\u2069` : text;
 }
 
 export function formatTimeRange({ start, end }) {
@@ -102,7 +112,11 @@ export function joinList(items) {
 }
 
 export function formatShiftReference(shift) {
-    const values = { type: formatShiftType(shift.type), date: formatDate(shift.date), times: formatTimeRange(shift) };
+    const values = {
+        type: formatShiftType(shift.type),
+        date: formatInlineDate(shift.date),
+        times: formatTimeRange(shift),
+    };
     return t('common.shiftReference', values);
 }
 

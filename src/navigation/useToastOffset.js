@@ -20,6 +20,9 @@ export function useToastOffset(routeName) {
         case 'Vacation':
             return tabBarInset;
         case 'DayDetail':
+        case 'GroupSettings':
+        case 'Rotations':
+        case 'Settings':
             return screenEdgeOffset;
         default:
             return screenEdgeOffset + FOOTER_HEIGHT;

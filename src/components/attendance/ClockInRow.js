@@ -49,7 +49,7 @@ function ClockInRow({ clockIn, isFirst, isLast }) {
                     title={title}
                     subtitle={subtitle}
                     label={label}
-                    trailing={clockIn.manual && <Badge label={t('common.edited')} />}
+                    badge={clockIn.manual && <Badge label={t('common.edited')} />}
                     onPress={() => run(commands.openMenu)}
                     accessibilityActions={[{ name: 'delete', label: t('attendance.delete') }]}
                     onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && handleDelete()}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getSlotKey } from '../../domain/attendance';
 import { useAction } from '../../hooks/useAction';
 import { useClockInCommands } from '../../hooks/useClockInCommands';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatDate, joinList } from '../../i18n/format';
 import Box from '../common/Box';
@@ -17,15 +18,17 @@ const COLLAPSED_ROW_COUNT = 2;
 /** The button logs the slot at the shift's own time, and the rest of the row asks for the time. */
 function MissedSlotRow({ missedSlot }) {
     const commands = useClockInCommands();
+    const isLargeText = useIsLargeText();
     const { run } = useAction((command) => command(missedSlot));
     const title = t(`common.slots.${missedSlot.slot}`);
     const date = formatDate(missedSlot.date);
     const buttonLabel = t('attendance.logAt', { time: missedSlot.time });
 
     return (
-        <Box flexDirection="row" alignItems="center" paddingEnd="m">
+        <Box flexDirection={isLargeText ? 'column' : 'row'}>
             <Row
-                flex={1}
+                flexGrow={1}
+                flexShrink={1}
                 paddingVertical="m"
                 icon={SLOT_ICONS[missedSlot.slot]}
                 title={title}
@@ -37,7 +40,9 @@ function MissedSlotRow({ missedSlot }) {
             <Button
                 isCompact
                 variant="secondary"
-                maxWidth="50%"
+                alignSelf={isLargeText ? 'stretch' : 'center'}
+                marginHorizontal="m"
+                marginBottom={isLargeText ? 'm' : 'none'}
                 label={buttonLabel}
                 accessibilityLabel={joinList([buttonLabel, title, date])}
                 onPress={() => run(commands.logAtTime)}

@@ -7,7 +7,7 @@ import { getShiftEndDate, getWidgetState, isActiveShift } from '../../domain/shi
 import { useNow } from '../../hooks/useClock';
 import { useRecordsAroundRange } from '../../hooks/useRecordsAroundRange';
 import { t } from '../../i18n';
-import { formatDate, formatDepartment, formatShiftType, formatTimeRange, joinDetails } from '../../i18n/format';
+import { formatDepartment, formatInlineDate, formatShiftType, formatTimeRange, joinDetails } from '../../i18n/format';
 import Box from '../common/Box';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -56,7 +56,7 @@ export default function TodayCard() {
             <Box flexDirection="row" alignItems="center" gap="m" marginBottom="xs">
                 <DayTile type={shift?.type ?? (isVacation ? 'vacation' : undefined)} />
                 <Box flex={1}>
-                    <Text variant="bodyStrong">{t('attendance.todayTitle', { date: formatDate(today) })}</Text>
+                    <Text variant="bodyStrong">{t('attendance.todayTitle', { date: formatInlineDate(today) })}</Text>
                     <Text variant="caption">{shift ? formatShift(shift, today) : offDutyText}</Text>
                 </Box>
             </Box>

@@ -13,7 +13,7 @@ export default function CreateAccountLink({ onPress }) {
     }
     return (
         <Box flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="center">
-            <Text variant="control" color="textSecondary">
+            <Text variant="control" color="textSecondary" maxFontSizeMultiplier={1.4}>
                 {t('auth.newHere')}
             </Text>
             <Button
@@ -21,6 +21,7 @@ export default function CreateAccountLink({ onPress }) {
                 variant="text"
                 isCompact
                 paddingHorizontal="xs"
+                maxFontSizeMultiplier={1.4}
                 onPress={onPress}
             />
         </Box>

@@ -14,6 +14,7 @@ export default function SubmitFooter({ request: { error, isRunning }, errorActio
                     icon={error.code === 'offline' ? CloudOff : undefined}
                     message={formatError(error)}
                     action={errorAction}
+                    maxFontSizeMultiplier={1.4}
                 />
             )}
             <Button isLoading={isRunning} {...buttonProps} />

@@ -20,6 +20,7 @@ export default function CalendarControls({ view, onViewChange, onStep, onTodayPr
                     variant="text"
                     isCompact
                     paddingHorizontal="xs"
+                    maxFontSizeMultiplier={1.3}
                     label={t('common.today')}
                     onPress={onTodayPress}
                 />

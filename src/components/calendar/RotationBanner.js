@@ -6,7 +6,7 @@ import { findNextRotationBlock, findRotationBlock, getRotationProgress } from '.
 import { useToday } from '../../hooks/useClock';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
-import { formatDate, formatDepartment, joinDetails, joinList } from '../../i18n/format';
+import { formatDepartment, formatInlineDate, joinDetails, joinList } from '../../i18n/format';
 import { MIN_TARGET_SIZE } from '../../theme/theme';
 import Box from '../common/Box';
 import Icon from '../common/Icon';
@@ -31,7 +31,7 @@ export default function RotationBanner() {
         nextBlock &&
         t('calendar.nextRotation', {
             department: formatDepartment(nextBlock.department),
-            date: formatDate(nextBlock.startDate, 'dayMonth'),
+            date: formatInlineDate(nextBlock.startDate, 'dayMonth'),
         });
     const subtitle = joinDetails(weekText, nextText) || t('calendar.addRotations');
 

@@ -18,9 +18,11 @@ export default function Button({
     label,
     accessibilityLabel = label,
     icon,
+    isIconDirectional,
     variant = 'primary',
     isCompact = false,
     isLoading = false,
+    maxFontSizeMultiplier,
     onPress,
     ...props
 }) {
@@ -43,8 +45,16 @@ export default function Button({
             {...props}
         >
             {isLoading && <Spinner color={foreground} />}
-            {icon && !isLoading && <Icon icon={icon} size={isCompact ? 17 : 20} color={foreground} />}
-            <Text variant={isCompact ? 'control' : 'bodyStrong'} color={foreground} textAlign="center" flexShrink={1}>
+            {icon && !isLoading && (
+                <Icon icon={icon} size={isCompact ? 17 : 20} color={foreground} isDirectional={isIconDirectional} />
+            )}
+            <Text
+                variant={isCompact ? 'control' : 'bodyStrong'}
+                color={foreground}
+                textAlign="center"
+                flexShrink={1}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+            >
                 {label}
             </Text>
         </Touchable>

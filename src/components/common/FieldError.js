@@ -11,7 +11,7 @@ export default function FieldError({ message, ...props }) {
         return null;
     }
     return (
-        <Box role="alert" flexDirection="row" alignItems="center" gap="xs" {...props}>
+        <Box role="alert" flexDirection="row" alignItems="center" gap="s" {...props}>
             <Icon icon={CircleAlert} size={15} color="danger" />
             <Text variant="caption" color="danger" flex={1}>
                 {message}

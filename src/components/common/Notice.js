@@ -23,6 +23,7 @@ export default function Notice({
     title,
     message,
     action,
+    maxFontSizeMultiplier,
     ...props
 }) {
     const { background, foreground } = TONES[tone];
@@ -42,12 +43,12 @@ export default function Notice({
             <Icon icon={icon} color={foreground} />
             <Box flex={1}>
                 {Boolean(title) && (
-                    <Text variant="control" color={foreground}>
+                    <Text variant="control" color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
                         {title}
                     </Text>
                 )}
                 {Boolean(message) && (
-                    <Text fontSize={14} color={foreground}>
+                    <Text fontSize={14} color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
                         {message}
                     </Text>
                 )}
@@ -58,7 +59,12 @@ export default function Notice({
                         minHeight={MIN_TARGET_SIZE}
                         justifyContent="center"
                     >
-                        <Text variant="control" color={foreground} textDecorationLine="underline">
+                        <Text
+                            variant="control"
+                            color={foreground}
+                            textDecorationLine="underline"
+                            maxFontSizeMultiplier={maxFontSizeMultiplier}
+                        >
                             {action.label}
                         </Text>
                     </Touchable>

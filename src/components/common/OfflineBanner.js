@@ -14,6 +14,7 @@ export default function OfflineBanner() {
             icon={CloudOff}
             message={t('common.offline')}
             isAnnounced
+            maxFontSizeMultiplier={1.3}
             marginHorizontal="l"
             marginBottom="s"
             paddingTop="s"

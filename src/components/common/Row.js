@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinList } from '../../i18n/format';
 import Box from './Box';
 import Icon from './Icon';
@@ -16,8 +17,9 @@ const LAYOUT_PROPS = {
 };
 
 /**
- * A list row: `icon` or `leading`, then `title` over `subtitle` and `children`, then `value` and `trailing`.
- * With `onPress` it is one button, whose label joins its texts.
+ * A list row: `icon` or `leading`, then `title` over `subtitle` and `children`, then `value`, `badge` and `trailing`.
+ * With large text, `value` and `badge` move into the text column. With `onPress` it is one button,
+ * whose label joins its texts.
  */
 export default function Row({
     icon,
@@ -26,6 +28,7 @@ export default function Row({
     subtitle,
     subtitleLineCount,
     value,
+    badge,
     trailing,
     children,
     color = 'textPrimary',
@@ -34,6 +37,8 @@ export default function Row({
     label = joinList([title, subtitle, value]),
     ...props
 }) {
+    const isLargeText = useIsLargeText();
+    const isValueInline = !subtitle || isLargeText;
     const content = (
         <>
             {icon ? <Icon icon={icon} color={color} /> : leading}
@@ -49,7 +54,7 @@ export default function Row({
                         <Text variant={subtitle ? 'bodyStrong' : 'body'} color={color} flexShrink={1}>
                             {title}
                         </Text>
-                        {Boolean(value) && !subtitle && (
+                        {Boolean(value) && isValueInline && (
                             <Text color="textSecondary" flexShrink={1}>
                                 {value}
                             </Text>
@@ -61,9 +66,15 @@ export default function Row({
                         {subtitle}
                     </Text>
                 )}
+                {badge && isLargeText && (
+                    <Box alignItems="flex-start" paddingTop="xs">
+                        {badge}
+                    </Box>
+                )}
                 {children}
             </Box>
-            {Boolean(value && subtitle) && <Text color="textSecondary">{value}</Text>}
+            {Boolean(value) && !isValueInline && <Text color="textSecondary">{value}</Text>}
+            {!isLargeText && badge}
             {trailing}
             {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" isDirectional />}
         </>

@@ -3,7 +3,7 @@ import { useTheme } from '@shopify/restyle';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTabBarInset } from '../../hooks/useTabBarInset';
+import { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from '../../hooks/useTabBarInset';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
 import Avatar from './Avatar';
@@ -21,6 +21,7 @@ export default function TabScreen({ title, actions, isScrollable = true, childre
     const { spacing } = useTheme();
     const insets = useSafeAreaInsets();
     const tabBarInset = useTabBarInset();
+    const tabBarOffset = useTabBarOffset();
     const displayName = useUserState((state) => state.profile.displayName);
 
     return (
@@ -33,6 +34,7 @@ export default function TabScreen({ title, actions, isScrollable = true, childre
                     paddingStart="xs"
                     numberOfLines={1}
                     adjustsFontSizeToFit
+                    maxFontSizeMultiplier={1.15}
                 >
                     {title}
                 </Text>
@@ -51,6 +53,15 @@ export default function TabScreen({ title, actions, isScrollable = true, childre
             ) : (
                 children
             )}
+            {/* Hides the scrolled content that would otherwise reappear below the floating tab bar. */}
+            <Box
+                position="absolute"
+                start={0}
+                end={0}
+                bottom={0}
+                height={tabBarOffset + TAB_BAR_HEIGHT / 2}
+                backgroundColor="background"
+            />
         </Box>
     );
 }

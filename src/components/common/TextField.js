@@ -39,6 +39,8 @@ export default function TextField({
         fontSize: textVariants.defaults.fontSize,
         color: colors.textPrimary,
         textAlign: isInputRightToLeft ? 'right' : 'left',
+        // An empty field has no text to take its direction from, and its placeholder is in the app's language.
+        writingDirection: isInputRightToLeft && !inputProps.value ? 'rtl' : 'auto',
         textAlignVertical: inputProps.multiline ? 'top' : 'center',
         // The container's border is the focus indicator.
         outlineStyle: 'solid',
@@ -52,7 +54,12 @@ export default function TextField({
 
     return (
         <Box gap="s">
-            <Box flexDirection="row" justifyContent="space-between" paddingHorizontal={captionPadding}>
+            <Box
+                flexDirection="row"
+                alignItems="center"
+                justifyContent="space-between"
+                paddingHorizontal={captionPadding}
+            >
                 <Text variant="label" flexShrink={1}>
                     {label}
                 </Text>

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import { useTheme } from '@shopify/restyle';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -11,8 +12,12 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Toast({ message, isError, bottomOffset, onUndoPress, onDismiss }) {
+const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
+
+/** `kind` is 'success', 'info' or 'error'. */
+export default function Toast({ message, kind, bottomOffset, onUndoPress, onDismiss }) {
     const { spacing } = useTheme();
+    const isError = kind === 'error';
     const foreground = isError ? 'surface' : 'onSelected';
     useAnnouncement(message);
 
@@ -32,8 +37,15 @@ export default function Toast({ message, isError, bottomOffset, onUndoPress, onD
                 borderRadius="control"
                 backgroundColor={isError ? 'danger' : 'selected'}
             >
-                <Icon icon={isError ? CircleAlert : CircleCheck} color={foreground} />
-                <Text fontSize={14} color={foreground} flex={1} paddingVertical="m" onPress={onDismiss}>
+                <Icon icon={ICONS[kind]} color={foreground} />
+                <Text
+                    fontSize={14}
+                    color={foreground}
+                    flex={1}
+                    paddingVertical="m"
+                    maxFontSizeMultiplier={1.4}
+                    onPress={onDismiss}
+                >
                     {message}
                 </Text>
                 {onUndoPress && (
@@ -44,7 +56,12 @@ export default function Toast({ message, isError, bottomOffset, onUndoPress, onD
                         justifyContent="center"
                         paddingHorizontal="l"
                     >
-                        <Text variant="control" color={foreground} textDecorationLine="underline">
+                        <Text
+                            variant="control"
+                            color={foreground}
+                            textDecorationLine="underline"
+                            maxFontSizeMultiplier={1.4}
+                        >
                             {t('common.undo')}
                         </Text>
                     </Touchable>

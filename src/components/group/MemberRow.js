@@ -26,7 +26,7 @@ export default function MemberRow({ member, isOwner, shifts }) {
                 leading={avatar}
                 title={t('group.ownName', { name: member.displayName })}
                 subtitle={duty}
-                trailing={isOwner && <Badge label={t('group.owner')} />}
+                badge={isOwner && <Badge label={t('group.owner')} />}
             />
         );
     }

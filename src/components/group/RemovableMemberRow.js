@@ -33,6 +33,7 @@ export default function RemovableMemberRow({ member: { id, displayName: name } }
         <Button
             variant="dangerText"
             isCompact
+            maxFontSizeMultiplier={1.3}
             label={t('group.remove')}
             accessibilityLabel={t('group.removeMember', { name })}
             isLoading={removal.isRunning}

@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useClock';
 import { useDialog } from '../../hooks/useDialog';
 import { usePicker } from '../../hooks/usePicker';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { formatDate, formatInlineDate } from '../../i18n/format';
 import Row from '../common/Row';
 import RowGroup from '../common/RowGroup';
 import SegmentedControl from '../common/SegmentedControl';
@@ -35,9 +35,9 @@ export default function StartDateField({ control }) {
         }
         const movedStart = moveStartToYear(internshipStart, year, today);
         const isConfirmed = await dialog.confirm({
-            title: t('onboarding.moveStart.title', { date: formatDate(movedStart, 'dayMonthYear') }),
+            title: t('onboarding.moveStart.title', { date: formatInlineDate(movedStart, 'dayMonthYear') }),
             message: t('onboarding.moveStart.message', {
-                date: formatDate(internshipStart, 'dayMonthYear'),
+                date: formatInlineDate(internshipStart, 'dayMonthYear'),
                 year: currentYear,
             }),
             confirmLabel: t('onboarding.moveStart.confirm'),

@@ -1,7 +1,7 @@
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import { t } from '../../i18n';
-import { formatDate, formatShiftReference, formatShiftType, joinList } from '../../i18n/format';
+import { formatInlineDate, formatShiftReference, formatShiftType, joinList } from '../../i18n/format';
 import Notice from '../common/Notice';
 
 const MAX_LISTED_OVERLAPS = 3;
@@ -10,11 +10,11 @@ function describeOverlaps(overlaps) {
     const lines = overlaps.slice(0, MAX_LISTED_OVERLAPS).map(({ shift, overlappingShift }) =>
         t('quickFill.overlapDetail', {
             type: formatShiftType(shift.type),
-            date: formatDate(shift.date),
+            date: formatInlineDate(shift.date),
             overlappingShift: formatShiftReference(overlappingShift),
         }),
     );
-    const otherDates = overlaps.slice(MAX_LISTED_OVERLAPS).map(({ shift }) => formatDate(shift.date, 'dayMonth'));
+    const otherDates = overlaps.slice(MAX_LISTED_OVERLAPS).map(({ shift }) => formatInlineDate(shift.date, 'dayMonth'));
     const lastLine = otherDates.length > 0 && t('quickFill.otherOverlaps', { dates: joinList(otherDates) });
     return [...lines, lastLine].filter(Boolean).join('\n');
 }
@@ -38,7 +38,7 @@ export default function QuickFillNotices({ plan: { overlaps, vacationShifts }, o
                     tone="warning"
                     icon={TreePalm}
                     message={t('quickFill.vacationDetail', {
-                        dates: joinList(vacationShifts.map((shift) => formatDate(shift.date))),
+                        dates: joinList(vacationShifts.map((shift) => formatInlineDate(shift.date))),
                     })}
                     action={{ label: t('quickFill.clearVacation'), onPress: () => onClear(vacationShifts) }}
                 />

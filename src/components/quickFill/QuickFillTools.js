@@ -9,7 +9,7 @@ import Icon from '../common/Icon';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-function StackedButton({ icon, label, accessibilityLabel = label, ...props }) {
+function StackedButton({ icon, isIconDirectional, label, accessibilityLabel = label, ...props }) {
     return (
         <Touchable
             label={accessibilityLabel}
@@ -22,7 +22,7 @@ function StackedButton({ icon, label, accessibilityLabel = label, ...props }) {
             backgroundColor="primaryContainer"
             {...props}
         >
-            <Icon icon={icon} size={18} color="primary" />
+            <Icon icon={icon} size={18} color="primary" isDirectional={isIconDirectional} />
             <Text variant="control" fontSize={11} color="primary" maxFontSizeMultiplier={1.2}>
                 {label}
             </Text>
@@ -37,6 +37,7 @@ export default function QuickFillTools({ isCompact = false, canUndo, onRepeatPre
         { icon: FileSpreadsheet, label: t('quickFill.import'), onPress: onImportPress },
         {
             icon: Undo,
+            isIconDirectional: true,
             label: t('common.undo'),
             accessibilityLabel: t('quickFill.undoStep'),
             disabled: !canUndo,

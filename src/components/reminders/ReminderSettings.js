@@ -65,7 +65,7 @@ export default function ReminderSettings() {
                 icon={Bell}
                 title={t('reminders.settings.notifications')}
                 label={joinList([t('reminders.settings.notifications'), permissionLabel])}
-                trailing={permission && <Badge label={permissionLabel} {...PERMISSION_BADGES[permission]} />}
+                badge={permission && <Badge label={permissionLabel} {...PERMISSION_BADGES[permission]} />}
                 onPress={changePermission}
             />
             {notifications.hasExactAlarmSetting && (

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { SectionList } from 'react-native';
 
 import { t } from '../../i18n';
+import Button from '../common/Button';
 import ChoiceRow from '../common/ChoiceRow';
 import GroupedListItem from '../common/GroupedListItem';
-import Row from '../common/Row';
 import SectionLabel from '../common/SectionLabel';
 import PreviewShiftRow from './PreviewShiftRow';
 import UnknownLabelRow from './UnknownLabelRow';
@@ -55,10 +55,10 @@ export default function PreviewList({ header, preview, monthKey }) {
     const showAllEntry = {
         key: 'showAll',
         element: (
-            <Row
-                color="primary"
-                title={t('roster.showAll', { total: unparsedEntries.length })}
-                hasChevron={false}
+            <Button
+                isCompact
+                variant="text"
+                label={t('roster.showAll', { total: unparsedEntries.length })}
                 onPress={() => setIsExpanded(true)}
             />
         ),

@@ -51,7 +51,7 @@ export default function UnknownLabelRow({ unknownLabel, monthKey }) {
             title={title}
             subtitle={subtitle}
             label={joinList([title, subtitle, choice])}
-            trailing={<Badge tone={type ? 'neutral' : 'info'} label={choice} maxWidth="40%" />}
+            badge={<Badge tone={type ? 'neutral' : 'info'} label={choice} />}
             hasChevron={false}
             onPress={() => selection.run()}
         />

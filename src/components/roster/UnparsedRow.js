@@ -1,15 +1,14 @@
 import TextSearch from 'lucide-react-native/icons/text-search';
 
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { formatDate, formatInlineDate, isolateText } from '../../i18n/format';
 import Row from '../common/Row';
 import Text from '../common/Text';
-import { isolateText } from './formatRoster';
 
 /** `row` is an element of `parseRoster`'s `unparsedRows`. */
 export default function UnparsedRow({ row: { text, reason, conflictingDate } }) {
     const values = conflictingDate && {
-        date: formatDate(conflictingDate, 'dayMonthYear'),
+        date: formatInlineDate(conflictingDate, 'dayMonthYear'),
         weekday: formatDate(conflictingDate, 'weekdayLong'),
     };
     return (

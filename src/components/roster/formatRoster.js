@@ -1,12 +1,7 @@
-import { isRightToLeft, t } from '../../i18n';
+import { t } from '../../i18n';
 import { formatDate, formatMonth, joinDetails, joinList } from '../../i18n/format';
 
 const MAX_LISTED_DATE_COUNT = 3;
-
-/** Keeps a roster's line in its own direction inside a right-to-left layout, with the Unicode isolates FSI and PDI. */
-export function isolateText(text) {
-    return isRightToLeft() ? `\u2068${text}\u2069` : text;
-}
 
 export function formatSheetSummary({ monthKey, entryCount }) {
     return entryCount > 0

@@ -1,7 +1,7 @@
 import { findNextRotationBlock, findRotationBlock, getRotationProgress } from '../../domain/rotations';
 import { useToday } from '../../hooks/useClock';
 import { t } from '../../i18n';
-import { formatDate, formatDepartment, joinDetails } from '../../i18n/format';
+import { formatDepartment, formatInlineDate, joinDetails } from '../../i18n/format';
 import Card from '../common/Card';
 import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
@@ -10,7 +10,7 @@ function formatRemainingTime(block, { remainingDayCount }) {
     if (remainingDayCount === 0) {
         return t('rotations.endsToday');
     }
-    return t('rotations.remainingDays', { count: remainingDayCount, date: formatDate(block.endDate) });
+    return t('rotations.remainingDays', { count: remainingDayCount, date: formatInlineDate(block.endDate) });
 }
 
 function formatNextBlock(nextBlock) {
@@ -19,7 +19,7 @@ function formatNextBlock(nextBlock) {
     }
     return t('rotations.next', {
         department: formatDepartment(nextBlock.department),
-        date: formatDate(nextBlock.startDate),
+        date: formatInlineDate(nextBlock.startDate),
     });
 }
 

@@ -54,7 +54,7 @@ export default function ShiftTimesCard({ type, times, onChange }) {
                         backgroundColor="background"
                     >
                         <Text variant="caption">{label}</Text>
-                        <Text variant="title" isTabular>
+                        <Text variant="title" isTabular maxFontSizeMultiplier={1.4}>
                             {times[name]}
                         </Text>
                     </Touchable>

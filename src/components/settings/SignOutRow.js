@@ -6,6 +6,7 @@ import { useDialog } from '../../hooks/useDialog';
 import { useSession } from '../../hooks/useSession';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
+import Icon from '../common/Icon';
 import Row from '../common/Row';
 import Spinner from '../common/Spinner';
 
@@ -32,7 +33,7 @@ export default function SignOutRow() {
 
     return (
         <Row
-            icon={LogOut}
+            leading={<Icon icon={LogOut} isDirectional />}
             title={t('account.signOut.action')}
             hasChevron={false}
             aria-busy={isSigningOut}

@@ -52,7 +52,7 @@ export default function SyncStatusRow() {
 
     function handleRetryPress() {
         userStore.retrySync();
-        toast.show(t(network.isOnline() ? 'settings.sync.retrying' : 'errors.offline'));
+        toast.showInfo(t(network.isOnline() ? 'settings.sync.retrying' : 'errors.offline'));
     }
 
     return (

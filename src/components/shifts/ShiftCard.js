@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useClock';
 import { useShiftCommands } from '../../hooks/useShiftCommands';
 import { t } from '../../i18n';
-import { formatDepartment, formatShiftType, formatTimeRange, joinDetails } from '../../i18n/format';
+import { formatDepartment, formatShiftType, formatTimeRange, isolateText, joinDetails } from '../../i18n/format';
 import Badge from '../common/Badge';
 import Box from '../common/Box';
 import Button from '../common/Button';
@@ -70,7 +70,7 @@ export default function ShiftCard({ shift, nearbyShifts, onEditPress }) {
                     {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
                 </Box>
             </Box>
-            {Boolean(shift.note) && <Text color="textSecondary">{shift.note}</Text>}
+            {Boolean(shift.note) && <Text color="textSecondary">{isolateText(shift.note)}</Text>}
             {overlappingShift && <OverlapNotice overlappingShift={overlappingShift} />}
             <SyncError recordIds={[shift.id]} />
             <Box>

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 
 import { t } from '../../i18n';
-import { formatDate, formatPercentage, joinList } from '../../i18n/format';
+import { formatInlineDate, formatPercentage, joinList } from '../../i18n/format';
 import Badge from '../common/Badge';
 import Box from '../common/Box';
 import Card from '../common/Card';
@@ -18,7 +18,7 @@ function getBadgeProps(missedSlots) {
     const [{ slot, date }] = missedSlots;
     const label =
         missedSlots.length === 1
-            ? t(`stats.missedSlot.${slot}`, { date: formatDate(date) })
+            ? t(`stats.missedSlot.${slot}`, { date: formatInlineDate(date) })
             : t('attendance.missedCount', { count: missedSlots.length });
     return { tone: 'danger', icon: CircleAlert, label };
 }

@@ -37,7 +37,7 @@ export default function ExportButton({ monthKey }) {
         const month = formatMonth(monthKey);
         const formats = listExportFormats(userStore.store.getState(), monthKey);
         if (formats.length === 0) {
-            toast.show(t('sharing.nothingToExport', { month }));
+            toast.showInfo(t('sharing.nothingToExport', { month }));
             return;
         }
         const format = await dialog.choose({

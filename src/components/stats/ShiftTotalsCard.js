@@ -19,7 +19,7 @@ function Figure({ value, title, details, variant = 'display', ...props }) {
 
 export default function ShiftTotalsCard({ stats }) {
     return (
-        <Card isInverse flexDirection="row" flexWrap="wrap" alignItems="flex-end" columnGap="m" rowGap="s">
+        <Card isInverse flexDirection="row" flexWrap="wrap" alignItems="flex-end" columnGap="l" rowGap="s">
             <Figure
                 variant="hero"
                 value={stats.totalCount}

@@ -1,7 +1,7 @@
 import { countDaysInYear } from '../../domain/vacation';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
-import { formatDate, formatDateRange } from '../../i18n/format';
+import { formatDate, formatDateRange, isolateText } from '../../i18n/format';
 import Row from '../common/Row';
 import RowGroup from '../common/RowGroup';
 import SectionLabel from '../common/SectionLabel';
@@ -23,7 +23,7 @@ function EntryRow({ entry, internshipYear, onPress }) {
             <Row
                 leading={<ShiftChip type="vacation" isTile />}
                 title={formatDateRange(entry, 'dayMonthLong')}
-                subtitle={entry.note || formatWeekdays(entry)}
+                subtitle={entry.note ? isolateText(entry.note) : formatWeekdays(entry)}
                 value={t(yearCount === count ? 'common.dayCount' : 'vacation.partialDayCount', { count, yearCount })}
                 subtitleLineCount={2}
                 paddingVertical="m"

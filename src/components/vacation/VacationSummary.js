@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { MAX_VACATION_RANGE_DAYS } from '../../domain/vacation';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
-import { formatDate, joinDetails, joinList } from '../../i18n/format';
+import { formatInlineDate, joinDetails, joinList } from '../../i18n/format';
 import Box from '../common/Box';
 import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
@@ -42,7 +42,10 @@ function BalanceLine({ balance: { internshipYear, chargedCount, remainingCount }
 export default function VacationSummary({ rangeError, preview }) {
     const internshipStart = useUserState((state) => state.profile.internshipStart);
     if (rangeError) {
-        const values = { date: formatDate(internshipStart, 'dayMonthYear'), maxDayCount: MAX_VACATION_RANGE_DAYS };
+        const values = {
+            date: formatInlineDate(internshipStart, 'dayMonthYear'),
+            maxDayCount: MAX_VACATION_RANGE_DAYS,
+        };
         return <FieldError message={t(`vacation.rangeErrors.${rangeError}`, values)} />;
     }
     if (!preview) {

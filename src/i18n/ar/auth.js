@@ -23,7 +23,7 @@ export const auth = {
     createAccount: {
         title: 'إنشاء حساب',
         message: 'احتفظ بجدولك إذا غيّرت هاتفك، واعرف مَن معك في الوردية.',
-        submit: 'أنشئ الحساب',
+        submit: 'إنشاء الحساب',
     },
     forgotPassword: {
         title: 'نسيت كلمة المرور',

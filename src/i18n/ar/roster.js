@@ -1,7 +1,7 @@
 export const roster = {
     title: 'استيراد الجدول',
     introTitle: 'شهرك كله من ملف واحد',
-    introMessage: 'ملف Excel أو CSV، بالعربية أو الإنجليزية. تراجع كل وردية قبل إضافتها.',
+    introMessage: 'ملف Excel أو CSV، بالعربية أو الإنجليزية. ستراجع كل وردية قبل إضافتها.',
     chooseFile: 'اختيار ملف',
     fileRefused: 'لم يتم استيراد الملف',
     textLabel: 'أو الصق رسالة أو جدولًا',

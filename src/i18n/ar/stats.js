@@ -18,7 +18,7 @@ export const stats = {
     dueSoFar_many: '{{loggedSlotCount}} من {{count}} بصمة مطلوبة حتى الآن',
     dueSoFar_other: '{{loggedSlotCount}} من {{count}} بصمة مطلوبة حتى الآن',
     noneDue: 'لم يحن موعد أي بصمة بعد',
-    missedSlot: { morning: 'فاتتك صباح {{date}}', evening: 'فاتتك مساء {{date}}' },
+    missedSlot: { morning: 'فاتتك بصمة صباح {{date}}', evening: 'فاتتك بصمة مساء {{date}}' },
     emptyTitle: 'لا ورديات هذا الشهر',
     emptyMessage: 'أضف وردياتك لترى عددها وساعاتها ونسبة حضورك.',
     addShifts: 'إضافة ورديات',

@@ -3,7 +3,7 @@ export const widget = {
     next: 'التالية',
     nextHeading: 'التالية · {{date}}',
     nextSummary: 'التالية: {{type}}، {{date}}',
-    noNextShift: 'لا توجد ورديات قادمة',
+    noNextShift: 'لا ورديات قادمة',
     signedOut: 'سجّل الدخول من التطبيق',
     expired: 'افتح التطبيق للتحديث',
 };

@@ -13,7 +13,7 @@ export const group = {
     switchMessage: 'You can be in one group at a time. If the code is wrong, you stay where you are.',
     switchConfirm: 'Leave and join',
     name: 'Group name',
-    namePlaceholder: 'OB-GYN Unit 4',
+    namePlaceholder: 'For example: OB-GYN Unit 4',
     nameRequired: 'Enter a name for the group.',
     nameLength: 'Keep the name to 30 characters.',
     rename: 'Rename group',

@@ -19,7 +19,7 @@ export const reminders = {
         notifications: 'Notifications',
         permissions: { granted: 'Allowed', denied: 'Off', undetermined: 'Not set up' },
         exactAlarms: 'On-time reminders',
-        exactAlarmsHint: 'Allow “Alarms & reminders”, or one can be an hour late',
+        exactAlarmsHint: 'Allow “Alarms & reminders”, or they can be an hour late',
         defaultReminder: 'Default reminder',
         defaultReminderHint: 'For the shifts that you add from now on.',
         leads: { off: 'Off', 30: '30 min before', 60: '1 h before', 120: '2 h before', 720: '12 h before' },

@@ -18,13 +18,17 @@ import { useToday } from '../../hooks/useClock';
 import { useRecordsAroundRange } from '../../hooks/useRecordsAroundRange';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
-import { formatDate, formatDepartment, formatShiftType, joinDetails } from '../../i18n/format';
+import { formatDate, formatDepartment, formatShiftType, isolateText, joinDetails } from '../../i18n/format';
+
+// With the sheet's own gap and padding, this keeps the clock-in tiles above a toast when they are the last row.
+const TOAST_CLEARANCE = 40;
 
 /** Route params: `{ date }`. */
 export default function DayDetailScreen({ navigation, route }) {
     const { date } = route.params;
     const today = useToday();
     const blocks = useUserState((state) => state.rotationBlocks);
+    const hasGroup = useUserState((state) => Boolean(state.group));
     const { shifts, vacationDays } = useRecordsAroundRange(getDayRange(date));
     const dayShifts = shifts.filter((shift) => shift.date === date);
     const vacationDay = vacationDays.find((day) => day.date === date);
@@ -58,7 +62,7 @@ export default function DayDetailScreen({ navigation, route }) {
                     <Row
                         leading={<ShiftChip type="vacation" isTile />}
                         title={formatShiftType('vacation')}
-                        subtitle={vacationDay.note || t('calendar.dayOff')}
+                        subtitle={vacationDay.note ? isolateText(vacationDay.note) : t('calendar.dayOff')}
                         paddingVertical="m"
                     >
                         <SyncError recordIds={[vacationDay.id]} />
@@ -85,7 +89,7 @@ export default function DayDetailScreen({ navigation, route }) {
                 </RowGroup>
             )}
             <DayClockIns date={date} />
-            <DayColleagues date={date} />
+            {hasGroup ? <DayColleagues date={date} /> : <Box height={TOAST_CLEARANCE} />}
         </Sheet>
     );
 }

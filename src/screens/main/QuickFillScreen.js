@@ -47,7 +47,7 @@ export default function QuickFillScreen({ route }) {
             if (isRepeating) {
                 setPatternRange((range) => extendRangeSelection(range, date));
             } else if (isDraftSaved({ date, type }, selectRecordsInRange(store.getState().shifts, getDayRange(date)))) {
-                toast.show(t('quickFill.alreadySaved'));
+                toast.showInfo(t('quickFill.alreadySaved'));
             } else {
                 updateDrafts((current) => toggleDraft(current, { date, type }));
             }
@@ -102,6 +102,7 @@ export default function QuickFillScreen({ route }) {
                     label={shiftCount > 0 ? t('quickFill.save', { count: shiftCount }) : t('common.save')}
                     flex={1}
                     paddingHorizontal="s"
+                    maxFontSizeMultiplier={1.3}
                     disabled={shiftCount === 0}
                     onPress={save.run}
                 />
