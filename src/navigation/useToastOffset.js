@@ -5,6 +5,7 @@ import { useTabBarInset } from '../hooks/useTabBarInset';
 
 const DUTY_BAR_HEIGHT = 64;
 const FOOTER_HEIGHT = 76;
+const SHIFT_TYPE_PICKER_HEIGHT = 94;
 
 /** Returns the lowest position at which a toast leaves the route's pinned controls uncovered. */
 export function useToastOffset(routeName) {
@@ -24,6 +25,8 @@ export function useToastOffset(routeName) {
         case 'Rotations':
         case 'Settings':
             return screenEdgeOffset;
+        case 'QuickFill':
+            return screenEdgeOffset + FOOTER_HEIGHT + SHIFT_TYPE_PICKER_HEIGHT;
         default:
             return screenEdgeOffset + FOOTER_HEIGHT;
     }

@@ -12,6 +12,7 @@ import {
 } from '../../domain/dates';
 import { useAttendanceSummary } from '../../hooks/useAttendance';
 import { useToday } from '../../hooks/useClock';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useUserState } from '../../hooks/useUserStore';
 import { formatDateRange, formatMonth } from '../../i18n/format';
 import Box from '../common/Box';
@@ -32,6 +33,7 @@ function formatWeekLabel(weekRange) {
 /** The totals of a week and a month, each with its own arrows, above the slots missed in either. */
 export default function AttendanceTotals() {
     const today = useToday();
+    const isLargeText = useIsLargeText();
     const firstDayOfWeek = useUserState((state) => state.profile.firstDayOfWeek);
     const [weekOffset, setWeekOffset] = useState(0);
     const [monthOffset, setMonthOffset] = useState(0);
@@ -39,12 +41,14 @@ export default function AttendanceTotals() {
     const monthKey = addMonthsToMonthKey(getMonthKey(today), monthOffset);
     const weekSummary = useAttendanceSummary(weekRange);
     const monthSummary = useAttendanceSummary(getMonthRange(monthKey));
+    const cardFlex = isLargeText ? undefined : 1;
 
     return (
         <>
-            <Box flexDirection="row" gap="m">
+            <Box flexDirection={isLargeText ? 'column' : 'row'} gap="m">
                 <TotalsCard
                     unit="week"
+                    flex={cardFlex}
                     periodLabel={formatWeekLabel(weekRange)}
                     isCurrent={weekOffset === 0}
                     summary={weekSummary}
@@ -52,6 +56,7 @@ export default function AttendanceTotals() {
                 />
                 <TotalsCard
                     unit="month"
+                    flex={cardFlex}
                     periodLabel={formatMonth(monthKey, 'monthYearShort')}
                     isCurrent={monthOffset === 0}
                     summary={monthSummary}

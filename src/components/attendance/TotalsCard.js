@@ -8,7 +8,7 @@ import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
 
 /** `unit` is 'week' or 'month', and `summary` is the result of `useAttendanceSummary`. */
-export default function TotalsCard({ unit, periodLabel, isCurrent, summary, onStep }) {
+export default function TotalsCard({ unit, periodLabel, isCurrent, summary, onStep, ...props }) {
     const { loggedCount, expectedCount, missedSlots } = summary;
     const title = t(`attendance.${isCurrent ? 'currentPeriods' : 'periods'}.${unit}`);
     const hasMissedSlots = missedSlots.length > 0;
@@ -18,7 +18,7 @@ export default function TotalsCard({ unit, periodLabel, isCurrent, summary, onSt
     const totals = t('attendance.totals', { loggedCount, expectedCount });
 
     return (
-        <Card flex={1} padding="none">
+        <Card padding="none" {...props}>
             <Box
                 accessible
                 role="group"

@@ -53,7 +53,7 @@ export default function RotationBanner() {
                         {title}
                     </Text>
                     {!isCompact && (
-                        <Text variant="caption" color="onInverseSecondary">
+                        <Text variant="caption" color="onInverseSecondary" maxFontSizeMultiplier={1.5}>
                             {subtitle}
                         </Text>
                     )}

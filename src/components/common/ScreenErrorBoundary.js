@@ -10,7 +10,7 @@ function ErrorFallback({ resetErrorBoundary, onBackPress }) {
     return (
         <Box flex={1} justifyContent="center" backgroundColor="background">
             <EmptyState icon={TriangleAlert} title={t('common.crash.title')} message={t('common.crash.message')}>
-                <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+                <Button label={t('common.retry')} minWidth={180} onPress={resetErrorBoundary} />
                 {onBackPress && <Button label={t('common.back')} variant="text" onPress={onBackPress} />}
             </EmptyState>
         </Box>

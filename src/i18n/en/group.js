@@ -30,6 +30,7 @@ export const group = {
     leaveMessage: 'You will no longer see each other’s shifts. Your own records stay.',
     leaveOwnerMessage: '{{name}} becomes the owner. You will no longer see each other’s shifts.',
     leaveAloneMessage: 'You are its only member, so the group will be deleted.',
+    loading: 'Loading your group',
     notLoaded: 'Your group is not on this phone yet',
     notLoadedMessage: 'It will appear as soon as you are online.',
     settings: 'Group settings',

@@ -9,6 +9,7 @@ import IconButton from '../../components/common/IconButton';
 import SectionLabel from '../../components/common/SectionLabel';
 import Spinner from '../../components/common/Spinner';
 import StackScreen from '../../components/common/StackScreen';
+import Text from '../../components/common/Text';
 import GroupPrivacyNotice from '../../components/group/GroupPrivacyNotice';
 import InviteCodeCard from '../../components/group/InviteCodeCard';
 import LeaveGroupButton from '../../components/group/LeaveGroupButton';
@@ -45,7 +46,10 @@ function LoadingGroup() {
                 {isOffline ? (
                     <EmptyState icon={CloudOff} title={t('group.notLoaded')} message={t('group.notLoadedMessage')} />
                 ) : (
-                    <Spinner size="large" />
+                    <Box alignItems="center" gap="m">
+                        <Spinner size="large" />
+                        <Text color="textSecondary">{t('group.loading')}</Text>
+                    </Box>
                 )}
             </Box>
         </StackScreen>
