@@ -1,5 +1,13 @@
 import { AppError } from '../../domain/errors';
-import { formatDate, formatDateRange, formatDepartment, formatError, formatTimeRange } from '../format';
+import {
+    formatDate,
+    formatDateRange,
+    formatDepartment,
+    formatError,
+    formatInlineDate,
+    formatTimeRange,
+    isolateText,
+} from '../format';
 import { resolveLanguage, setLanguage, t } from '../index';
 
 afterEach(() => setLanguage('en'));
@@ -24,6 +32,16 @@ test('writes an Arabic date with Western digits', () => {
     setLanguage('ar');
 
     expect(formatDate('2027-01-13', 'long')).toBe('الأربعاء 13 يناير');
+});
+
+test('joins an inline date with no-break spaces', () => {
+    expect(formatInlineDate('2026-03-01', 'dayMonthYear')).toBe('1\u00a0Mar\u00a02026');
+});
+
+test('isolates an English note in the Arabic interface', () => {
+    setLanguage('ar');
+
+    expect(isolateText('Check bed 4.')).toBe('\u2068Check bed 4.\u2069');
 });
 
 test('isolates a time range from Arabic text', () => {
