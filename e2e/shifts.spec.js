@@ -49,3 +49,14 @@ test('a shift added offline reaches a second device after reconnection', async (
     await expect(secondChip).toBeVisible();
     await expect(firstPage.getByText('Offline — changes will sync')).toBeHidden();
 });
+
+test('a tap above Day detail closes it', async ({ openDevice }) => {
+    const page = await openDevice({ user: await createIntern() });
+    await getTodayCell(page).click();
+    const emptyRow = page.getByText('No shift on this day');
+    await emptyRow.click({ trial: true });
+
+    await page.touchscreen.tap(195, 100);
+
+    await expect(emptyRow).toHaveCount(0);
+});

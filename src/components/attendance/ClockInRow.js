@@ -5,7 +5,8 @@ import { addDaysToDate } from '../../domain/dates';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useClockInCommands } from '../../hooks/useClockInCommands';
-import { useRecordsInRange, useUserState } from '../../hooks/useUserStore';
+import { useSyncErrorText } from '../../hooks/useSyncErrorText';
+import { useRecordsInRange } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
 import { formatDate, formatRelativeDate, formatShiftType, joinDetails, joinList } from '../../i18n/format';
 import Badge from '../common/Badge';
@@ -25,19 +26,14 @@ function ClockInRow({ clockIn, isFirst, isLast }) {
     const commands = useClockInCommands();
     const { run } = useAction((command) => command(clockIn));
     const shifts = useRecordsInRange('shifts', { startDate: addDaysToDate(clockIn.date, -1), endDate: clockIn.date });
-    const isRefused = useUserState((state) => Boolean(state.syncErrors[clockIn.id]));
+    const syncErrorText = useSyncErrorText([clockIn.id]);
     const endedShift = findEndedShift(clockIn, groupActiveShiftsByDate(shifts));
     const title = joinDetails(t(`common.slots.${clockIn.slot}`), getClockInTime(clockIn));
     const subtitle = joinDetails(
         formatLogDate(clockIn.date, today),
         endedShift && t('attendance.endOfShift', { type: formatShiftType(endedShift.type) }),
     );
-    const label = joinList([
-        title,
-        subtitle,
-        clockIn.manual && t('common.edited'),
-        isRefused && t('errors.syncRefused'),
-    ]);
+    const label = joinList([title, subtitle, clockIn.manual && t('common.edited'), syncErrorText]);
 
     const handleDelete = () => run(commands.deleteWithUndo);
 

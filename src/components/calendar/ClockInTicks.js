@@ -3,7 +3,7 @@ import Text from '../common/Text';
 const MAX_TICK_COUNT = 2;
 
 /** The ticks are Inter's glyph in both languages, which costs one view where icons would cost several. */
-export default function ClockInTicks({ count, size = 10 }) {
+export default function ClockInTicks({ count, size = 9 }) {
     return (
         <Text
             fontFamily="Inter_600SemiBold"

@@ -10,8 +10,8 @@ import DayNumber from './DayNumber';
 import GridChip from './GridChip';
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 3 },
-    cellWithoutNumber: { justifyContent: 'center' },
+    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 2 },
+    cellWithoutNumber: { paddingTop: 14 },
     selection: { position: 'absolute', top: 1, bottom: 1, start: 1, end: 1, borderWidth: 1, borderRadius: 10 },
     marks: { height: 9, flexDirection: 'row', alignItems: 'center' },
     pressed: { opacity: 0.5 },
@@ -44,6 +44,7 @@ function DayCell({
         warning,
         description,
     ]);
+    const ticks = clockInCount > 0 && <ClockInTicks count={clockInCount} />;
     const selectionColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
     return (
@@ -57,10 +58,14 @@ function DayCell({
             {isSelected && <View style={[styles.selection, selectionColors]} />}
             {hasNumber && <DayNumber date={date} isToday={isToday} />}
             {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} isInset={isSelected} />}
-            <View style={styles.marks}>
-                {Boolean(warning) && <TriangleAlert size={10} strokeWidth={2.6} color={colors.danger} />}
-                {clockInCount > 0 && <ClockInTicks count={clockInCount} />}
-            </View>
+            {warning ? (
+                <View style={styles.marks}>
+                    <TriangleAlert size={10} strokeWidth={2.6} color={colors.danger} />
+                    {ticks}
+                </View>
+            ) : (
+                ticks
+            )}
         </Pressable>
     );
 }

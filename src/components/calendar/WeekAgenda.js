@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { useSyncErrorText } from '../../hooks/useSyncErrorText';
 import { t } from '../../i18n';
 import {
     formatDate,
@@ -33,11 +34,14 @@ function listLines({ shifts, isVacation }) {
 
 function AgendaRow({ date, summary, isToday, onPress }) {
     const lines = listLines(summary);
+    const shiftIds = summary.shifts.map((shift) => shift.id);
+    const syncErrorText = useSyncErrorText(shiftIds);
     const label = joinList([
         formatDate(date, 'long'),
         ...(lines.length > 0 ? lines.flatMap((line) => [line.title, line.subtitle]) : [t('calendar.off')]),
         summary.clockInCount > 0 && t('calendar.clockInCount', { count: summary.clockInCount }),
         summary.hasOverlap && t('calendar.shiftsClash'),
+        syncErrorText,
     ]);
     const dateColumn = (
         <Box width={38} alignItems="center">
@@ -75,7 +79,7 @@ function AgendaRow({ date, summary, isToday, onPress }) {
                     />
                 )}
             </Box>
-            <SyncError recordIds={summary.shifts.map((shift) => shift.id)} />
+            <SyncError recordIds={shiftIds} />
         </Row>
     );
 }

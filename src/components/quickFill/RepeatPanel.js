@@ -2,6 +2,7 @@ import { addDaysToDate, getMonthKey, getMonthRange } from '../../domain/dates';
 import { MAX_REPEAT_DAYS, getPattern, repeatPattern } from '../../domain/quickFill';
 import { findRotationBlock } from '../../domain/rotations';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDialog } from '../../hooks/useDialog';
 import { usePicker } from '../../hooks/usePicker';
@@ -75,10 +76,11 @@ export default function RepeatPanel({ range, drafts, updateDrafts, onClose }) {
         ? joinDetails(formatDateRange(range), t('common.dayCount', { count: pattern.length }))
         : t('quickFill.repeatTitle');
     const emptyMessage = t(range ? 'quickFill.emptyPattern' : 'quickFill.repeatExample');
+    useAnnouncement(title);
 
     return (
         <>
-            <Box accessible aria-live="polite" paddingHorizontal="xs" paddingBottom="xs">
+            <Box accessible paddingHorizontal="xs" paddingBottom="xs">
                 <Text variant="bodyStrong">{title}</Text>
                 <Text color="textSecondary" numberOfLines={hasShifts ? 2 : undefined}>
                     {hasShifts ? formatPattern(pattern) : emptyMessage}

@@ -19,7 +19,7 @@ import { buildListItems } from './listItems';
 
 // A template's ten blocks and two headings fit in the first render.
 const INITIAL_ITEM_COUNT = 16;
-const DRAG_ACTIVATION_DISTANCE = 4;
+const DRAG_ACTIVATION_DISTANCE = 10;
 const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 /** The blocks of `plan` by year, reorderable by drag or menu. Other props go to the FlatList. */

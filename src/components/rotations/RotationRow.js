@@ -8,7 +8,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { findOverlappingBlock, findRotationBlock, getRotationStatus } from '../../domain/rotations';
 import { useToday } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
-import { useUserState } from '../../hooks/useUserStore';
+import { useSyncErrorText } from '../../hooks/useSyncErrorText';
 import { t } from '../../i18n';
 import { formatDateRange, formatDepartment, joinDetails, joinList } from '../../i18n/format';
 import { formatRotationLength } from '../../i18n/rotationFormat';
@@ -35,7 +35,7 @@ export default function RotationRow({ block, blocks, onPress, onMenuPress }) {
     const today = useToday();
     const startDrag = useReorderableDrag();
     const isDragged = useIsActive();
-    const isRefused = useUserState((state) => Boolean(state.syncErrors[block.id]));
+    const syncErrorText = useSyncErrorText([block.id]);
 
     const department = formatDepartment(block.department);
     const dates = formatDateRange(block);
@@ -53,7 +53,7 @@ export default function RotationRow({ block, blocks, onPress, onMenuPress }) {
         isCurrent ? t('common.now') : t(`rotations.statuses.${status}`),
         isEdited && t('common.edited'),
         overlapText,
-        isRefused && t('errors.syncRefused'),
+        syncErrorText,
     ]);
 
     function handleLongPress() {

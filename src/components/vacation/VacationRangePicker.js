@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 
 import { addMonthsToMonthKey, getMonthKey, getMonthRange, isDateInRange } from '../../domain/dates';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDaySummaries } from '../../hooks/useDaySummaries';
 import { usePicker } from '../../hooks/usePicker';
 import { t } from '../../i18n';
@@ -50,11 +51,13 @@ export default function VacationRangePicker({ initialDate, vacationForm }) {
         }
     }
 
+    useAnnouncement(formatMonth(monthKey));
+
     return (
         <>
             <Box gap="s">
                 <PeriodStepper onStep={handleStep}>
-                    <Box flex={1} aria-live="polite">
+                    <Box flex={1}>
                         <Text variant="bodyStrong" textAlign="center">
                             {formatMonth(monthKey)}
                         </Text>

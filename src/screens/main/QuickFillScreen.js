@@ -16,6 +16,7 @@ import { addMonthsToMonthKey, getDayRange } from '../../domain/dates';
 import { isDraftSaved, toggleDraft } from '../../domain/quickFill';
 import { extendRangeSelection } from '../../domain/rangeSelection';
 import { SHIFT_TYPES } from '../../domain/shifts';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuickFillCommands } from '../../hooks/useQuickFillCommands';
 import { useQuickFillDrafts } from '../../hooks/useQuickFillDrafts';
 import { useServices } from '../../hooks/useServices';
@@ -79,9 +80,10 @@ export default function QuickFillScreen({ route }) {
             onUndoPress={undoStep}
         />
     );
+    useAnnouncement(formatMonth(monthKey));
     const monthStepper = (
         <PeriodStepper onStep={handleStep} style={{ marginEnd: -12 }}>
-            <Text variant="bodyStrong" aria-live="polite" maxFontSizeMultiplier={1.2}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.2}>
                 {formatMonth(monthKey, 'monthYearShort')}
             </Text>
         </PeriodStepper>

@@ -153,3 +153,13 @@ test('syncs a shift that was added offline, after a restart and a reconnection',
 
     expect(app.listSyncedRecords('shifts')).toMatchObject([{ date: '2027-03-10', type: 'day' }]);
 });
+
+test("includes a refusal in the label of the agenda's row", async () => {
+    const app = await renderApp({ preferences: { calendarView: 'week' } });
+    app.backend.refuseWrites(true);
+
+    await press('Add shift');
+    await press('Save shift');
+
+    expect(screen.getByLabelText(/^Wednesday 10 March, Day.*the server did not accept it\.$/)).toBeOnTheScreen();
+});
