@@ -75,6 +75,26 @@ for (const [locale, rosterText] of Object.entries(ROSTERS)) {
             await expect(page.getByLabel(startsWith(`8 ${t('vacation.remainingUnit', { count: 8 })}`))).toBeVisible();
         });
 
+        await test.step('create a group', async () => {
+            await openTab(page, 'Calendar');
+            await press(page, t('calendar.group'));
+            await press(page, t('group.create'));
+            await typeText(page, t('group.name'), 'Ward 9');
+            await press(page, t('group.createConfirm'));
+            await expect(getControl(page, t('group.share'))).toBeVisible({ timeout: 30_000 });
+            await press(page, t('common.back'));
+        });
+
+        await test.step('swap the first two rotations', async () => {
+            await press(page, startsWith(t('calendar.rotations')));
+            await press(page, t('rotations.menu', { department: formatDepartment('Surgery') }));
+            await press(page, t('rotations.moveEarlier'));
+            await press(page, t('common.back'));
+            await expect(getControl(page, startsWith(t('calendar.rotations')))).toContainText(
+                formatDepartment('Surgery'),
+            );
+        });
+
         await test.step('find the records on the server', async () => {
             const { uid } = await getAdminAuth().getUserByEmail(email);
             const collections = ['rotationBlocks', 'shifts', 'clockIns', 'vacationDays'];

@@ -3,12 +3,12 @@ import Text from '../common/Text';
 const MAX_TICK_COUNT = 2;
 
 /** The ticks are Inter's glyph in both languages, which costs one view where icons would cost several. */
-export default function ClockInTicks({ count, size = 9 }) {
+export default function ClockInTicks({ count, size = 11 }) {
     return (
         <Text
             fontFamily="Inter_600SemiBold"
             fontSize={size}
-            lineHeight={size + 1}
+            lineHeight={size}
             color="success"
             maxFontSizeMultiplier={1}
         >

@@ -10,7 +10,7 @@ import DayNumber from './DayNumber';
 import GridChip from './GridChip';
 
 const styles = StyleSheet.create({
-    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 2 },
+    cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 1 },
     cellWithoutNumber: { paddingTop: 14 },
     selection: { position: 'absolute', top: 1, bottom: 1, start: 1, end: 1, borderWidth: 1, borderRadius: 10 },
     marks: { height: 9, flexDirection: 'row', alignItems: 'center' },
