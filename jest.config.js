@@ -49,6 +49,8 @@ function createNativeProject(platform) {
 
 module.exports = {
     testTimeout: 60_000,
+    // The default leaves a core free, which on a two-core machine means a single worker.
+    maxWorkers: '100%',
     projects: [
         createNodeProject('domain', ['<rootDir>/src/domain/**/*.test.js']),
         createNodeProject('data', [

@@ -59,7 +59,7 @@ describe.each([
     });
 
     test("holds its own platform's widget only", () => {
-        const widgetPaths = bundle.modulePaths.filter((name) => /^src\/.*(\/widget(\.\w+)?|Widget)\.js$/.test(name));
+        const widgetPaths = bundle.modulePaths.filter((name) => /^src\/(services\/widget.*|.*Widget)\.js$/.test(name));
 
         expect(widgetPaths.sort()).toEqual(expectedWidgetPaths);
     });
