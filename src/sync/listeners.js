@@ -2,7 +2,13 @@ import { createBackoff } from './backoff';
 
 const EXPECTED_ERROR_CODES = ['offline', 'storageFailed', 'syncRefused', 'unauthenticated'];
 
-/** A Firestore listener ends at its first error. This registry subscribes again with backoff. */
+export const FIRST_RESPONSE_TIMEOUT_MS = 10_000;
+const MAX_RESPONSE_TIMEOUT_MS = 600_000;
+
+/**
+ * A Firestore listener ends at its first error, and reports nothing if the server never answers it. This registry
+ * subscribes again in both cases, with backoff.
+ */
 export function createListenerRegistry() {
     const listeners = new Set();
 
@@ -14,8 +20,18 @@ export function createListenerRegistry() {
     function listen({ subscribe, handleSnapshot, handleError }) {
         const backoff = createBackoff(connect);
         let connection = null;
+        let responseTimeoutMs = FIRST_RESPONSE_TIMEOUT_MS;
+        let responseTimer;
+
+        /** The timeout doubles, so that a large first snapshot on a slow network is not interrupted for ever. */
+        function handleResponseTimeout() {
+            responseTimeoutMs = Math.min(responseTimeoutMs * 2, MAX_RESPONSE_TIMEOUT_MS);
+            disconnect();
+            connect();
+        }
 
         function disconnect() {
+            clearTimeout(responseTimer);
             connection?.unsubscribe();
             connection = null;
         }
@@ -44,7 +60,11 @@ export function createListenerRegistry() {
                 }
             };
             connection = current;
+            responseTimer = setTimeout(handleResponseTimeout, responseTimeoutMs);
             current.unsubscribe = subscribe((snapshot) => {
+                if (connection === current && !snapshot.isFromCache) {
+                    clearTimeout(responseTimer);
+                }
                 current.tail = current.tail.then(() => processSnapshot(snapshot)).catch(fail);
             }, fail);
         }

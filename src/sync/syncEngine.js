@@ -4,6 +4,7 @@ import { startPull } from './pull';
 import { createPusher } from './push';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
+const RECONNECT_DELAY_MS = 15_000;
 
 /** Decides when to push and when to reconnect, and derives the store's `isOffline` and `lastSyncedAt`. */
 export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
@@ -47,6 +48,10 @@ export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
         const hasConnected = hasResponded && pullStatus !== 'connected';
         clearTimeout(connectionTimer);
         pullStatus = hasResponded ? 'connected' : 'unresponsive';
+        if (!hasResponded && network.isOnline()) {
+            // After some stream errors the SDK waits a full minute before its next attempt.
+            connectionTimer = setTimeout(() => database.reconnect(), RECONNECT_DELAY_MS);
+        }
         publishStatus();
         if (hasConnected) {
             persistLastSyncedAt();
