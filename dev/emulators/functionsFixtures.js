@@ -13,23 +13,34 @@ export async function closeConnections() {
     await closeAdminApp();
 }
 
-/** Creates a signed-in user with a profile: `{ id, email, password, auth, call }`. */
+/** Creates a signed-in user with a profile: `{ id, email, password, displayName, auth, call }`. */
 export async function createIntern(profileFields) {
     const user = await createUser();
-    await writeDocuments({ profiles: [buildProfile({ userId: user.id, ...profileFields })] });
-    return { ...user, ...(await createSignedInClient(user)) };
+    const profile = buildProfile({ userId: user.id, ...profileFields });
+    await writeDocuments({ profiles: [profile] });
+    return { ...user, displayName: profile.displayName, ...(await createSignedInClient(user)) };
 }
 
-/** Writes a group that `members` joined in the given order, with a unique invite code. The first member owns it. */
+/**
+ * Writes a group that `members` joined in the given order, with a unique invite code. The first member owns it.
+ * Each profile keeps its member's `displayName`: a change would make `updateMemberName` write the group later.
+ */
 export async function writeGroup(members) {
+    const groupMembers = members.map(({ id, displayName = 'Intern' }, index) => ({
+        id,
+        displayName,
+        joinedAt: index + 1,
+    }));
     const group = buildGroup({
         id: randomUUID(),
         inviteCode: randomBytes(3).toString('hex').toUpperCase(),
-        members: members.map(({ id }, index) => ({ id, joinedAt: index + 1 })),
+        members: groupMembers,
     });
     await writeDocuments({
         groups: [group],
-        profiles: members.map(({ id }) => buildProfile({ userId: id, groupId: group.id })),
+        profiles: groupMembers.map(({ id, displayName }) =>
+            buildProfile({ userId: id, displayName, groupId: group.id }),
+        ),
     });
     return group;
 }

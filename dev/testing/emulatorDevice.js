@@ -1,5 +1,4 @@
 // Devices that run the real Firebase adapters against the emulators. Importing this file registers their cleanup.
-import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
@@ -13,9 +12,8 @@ import { createMemoryStorage } from '../standIns/memoryStorage';
 import { createFakeNetwork } from '../standIns/network';
 import { buildProfile } from './factories';
 import { createDevice } from './testDevice';
+import { waitUntil } from './waitUntil';
 import { createFirebaseServices } from '../../src/services/firebase/firebaseServices';
-
-const POLL_INTERVAL_MS = 25;
 
 const cleanupTasks = [];
 
@@ -24,21 +22,6 @@ setLogLevel('silent');
 
 afterEach(() => Promise.all(cleanupTasks.splice(0).map((task) => task())));
 afterAll(closeAdminApp);
-
-/** Repeats `assertion` until it passes, and throws its last error after `timeoutMs`. */
-export async function waitUntil(assertion, timeoutMs = 30_000) {
-    const deadline = Date.now() + timeoutMs;
-    for (;;) {
-        try {
-            return await assertion();
-        } catch (error) {
-            if (Date.now() > deadline) {
-                throw error;
-            }
-            await sleep(POLL_INTERVAL_MS);
-        }
-    }
-}
 
 export async function createUserWithProfile() {
     const user = await createUser();

@@ -11,10 +11,12 @@ import {
 } from '../../dev/emulators/functionsFixtures';
 import { readLatestCode, readMessages } from '../../dev/emulators/mailbox';
 import { REJECTED_DOMAIN } from '../../dev/emulators/smtpSink';
+import { waitUntil } from '../../dev/testing/waitUntil';
 
 let email;
 
 const requestCode = (fields) => createClient().call('requestCode', { email, language: 'en', ...fields });
+const readEmulatorLog = () => readFileSync(getEmulatorLogPath(process.env.WARDIYA_PORT_OFFSET), 'utf8');
 
 beforeEach(() => {
     email = createUniqueEmail();
@@ -124,13 +126,16 @@ test.each([{ email: 5 }, { email: `${'a'.repeat(250)}@example.com` }, { language
 test('refuses a call without arguments', () => expectRefusal(createClient().call('requestCode'), 'invalidArgument'));
 
 test('logs no code and no address', async () => {
+    const logStartIndex = readEmulatorLog().length;
+    const readNewLog = () => readEmulatorLog().slice(logStartIndex);
     const undeliverableEmail = createUniqueEmail(REJECTED_DOMAIN);
     await requestCode();
     await expectRefusal(requestCode({ email: undeliverableEmail }), 'mailFailed');
 
-    const log = readFileSync(getEmulatorLogPath(process.env.WARDIYA_PORT_OFFSET), 'utf8');
+    // The CLI writes a function's output after its response.
+    await waitUntil(() => expect(readNewLog()).toContain('SMTP delivery failed'));
 
-    expect(log).toContain('SMTP delivery failed');
+    const log = readNewLog();
     expect(log).not.toContain(email);
     expect(log).not.toContain(undeliverableEmail);
     expect(log).not.toMatch(new RegExp(`(?<![\\d.])${await readLatestCode(email)}(?!\\d)`));

@@ -1,13 +1,9 @@
 import { createUser, writeDocuments } from '../../../dev/emulators/admin';
 import { buildSharedShiftDocument } from '../../../dev/seed/serverDocuments';
-import {
-    createUserWithProfile,
-    startEmulatorDevice,
-    waitUntil,
-    waitUntilPushed,
-} from '../../../dev/testing/emulatorDevice';
+import { createUserWithProfile, startEmulatorDevice, waitUntilPushed } from '../../../dev/testing/emulatorDevice';
 import { buildShift } from '../../../dev/testing/factories';
 import { listUserKeys } from '../../../dev/testing/testDevice';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { getDayRange, toDateKey } from '../../domain/dates';
 import { selectColleagueShifts } from '../../store/selectors';
 import { buildGroupWithShifts } from './groupDocuments';

@@ -10,7 +10,6 @@ import {
     createUserWithProfile,
     disconnectDevice,
     startEmulatorDevice,
-    waitUntil,
     waitUntilPushed,
 } from '../../../dev/testing/emulatorDevice';
 import {
@@ -21,6 +20,7 @@ import {
     buildVacationDay,
 } from '../../../dev/testing/factories';
 import { listUserKeys } from '../../../dev/testing/testDevice';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { addDaysToDate } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 

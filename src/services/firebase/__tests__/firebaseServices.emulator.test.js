@@ -3,8 +3,8 @@ import {
     createEmulatorDevice,
     createUserWithProfile,
     startEmulatorDevice,
-    waitUntil,
 } from '../../../../dev/testing/emulatorDevice';
+import { waitUntil } from '../../../../dev/testing/waitUntil';
 
 const PASSWORD = 'another-password';
 
