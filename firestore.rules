@@ -226,8 +226,8 @@ service cloud.firestore {
             allow delete: if hasCallerPrefix(id) && isActiveCaller(request.auth.uid);
         }
 
-        match /deletedAccounts/{userId} {
-            allow get: if isCaller(userId);
+        match /deletedAccounts/{id} {
+            allow list: if isCaller(resource.data.userId);
         }
     }
 }

@@ -92,7 +92,10 @@ test('has written the marker when a deletion is interrupted', async () => {
 
     await runInterruptedDeletion(intern.id);
 
-    expect(await readDocument('deletedAccounts', intern.id)).toEqual({ deletedAt: expect.anything() });
+    expect(await readDocument('deletedAccounts', intern.id)).toEqual({
+        userId: intern.id,
+        deletedAt: expect.anything(),
+    });
 });
 
 test('deletes the Auth user', async () => {

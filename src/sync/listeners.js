@@ -7,9 +7,9 @@ const MAX_RESPONSE_TIMEOUT_MS = 600_000;
 
 /**
  * A Firestore listener ends at its first error, and reports nothing if the server never answers it. This registry
- * subscribes again in both cases, with backoff.
+ * subscribes again in both cases, with backoff. `onRecovery` is called when a failed listener is up to date again.
  */
-export function createListenerRegistry() {
+export function createListenerRegistry({ onRecovery }) {
     const listeners = new Set();
 
     /**
@@ -20,6 +20,7 @@ export function createListenerRegistry() {
     function listen({ subscribe, handleSnapshot, handleError }) {
         const backoff = createBackoff(connect);
         let connection = null;
+        let hasFailed = false;
         let responseTimeoutMs = FIRST_RESPONSE_TIMEOUT_MS;
         let responseTimer;
 
@@ -43,6 +44,7 @@ export function createListenerRegistry() {
             const current = { tail: Promise.resolve() };
             const fail = (error) => {
                 if (connection === current) {
+                    hasFailed = true;
                     disconnect();
                     backoff.schedule();
                     handleError?.(error);
@@ -55,8 +57,10 @@ export function createListenerRegistry() {
                 if (connection === current) {
                     await handleSnapshot(snapshot);
                 }
-                if (connection === current && !snapshot.isFromCache) {
+                if (connection === current && !snapshot.isFromCache && hasFailed) {
+                    hasFailed = false;
                     backoff.reset();
+                    onRecovery();
                 }
             };
             connection = current;
@@ -75,7 +79,7 @@ export function createListenerRegistry() {
             listeners.delete(listener);
         }
 
-        const listener = { connect, stop, hasFailed: () => connection === null };
+        const listener = { connect, stop, hasFailed: () => hasFailed };
         listeners.add(listener);
         connect();
         return stop;

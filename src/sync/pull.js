@@ -50,10 +50,9 @@ function pullProfile({ userId, store, database, repository, listen, onResponse }
 
 function watchDeletionMarker({ userId, store, database, listen }) {
     listen({
-        subscribe: (onSnapshot, onError) =>
-            database.subscribeToDocument('deletedAccounts', userId, onSnapshot, onError),
-        handleSnapshot({ document }) {
-            if (document) {
+        subscribe: (onSnapshot, onError) => database.subscribeToDeletionMarker(userId, onSnapshot, onError),
+        handleSnapshot({ hasMarker }) {
+            if (hasMarker) {
                 store.setState({ isAccountDeleted: true });
             }
         },

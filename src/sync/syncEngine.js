@@ -4,13 +4,13 @@ import { startPull } from './pull';
 import { createPusher } from './push';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
-const RECONNECT_DELAY_MS = 15_000;
+export const RECONNECT_DELAY_MS = 15_000;
 
 /** Decides when to push and when to reconnect, and derives the store's `isOffline` and `lastSyncedAt`. */
 export function createSyncEngine({ services, saveLastSyncedAt, ...context }) {
     const { database, network, appState } = services;
     const { store, repository, getNow } = context;
-    const listeners = createListenerRegistry();
+    const listeners = createListenerRegistry({ onRecovery: publishStatus });
     const pusher = createPusher({ database, network, repository, onResponse: handlePushResponse });
     const colleagueSync = createColleagueSync({ ...context, database, listen: listeners.listen });
     /** `'connecting'`, `'connected'` or `'unresponsive'`. */

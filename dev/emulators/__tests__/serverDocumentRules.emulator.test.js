@@ -16,7 +16,7 @@ beforeEach(() => {
     otherUser = createRulesUser();
 });
 
-const writeDeletionMarker = (user) => writeDocuments({ deletedAccounts: [{ id: user.id }] });
+const writeDeletionMarker = (user) => writeDocuments({ deletedAccounts: [{ id: user.id, userId: user.id }] });
 
 describe('groups', () => {
     let member;
@@ -134,14 +134,21 @@ describe('deviceTokens', () => {
 
 describe('deletedAccounts', () => {
     const getMarkerReference = ({ database }) => doc(database, 'deletedAccounts', owner.id);
+    const queryMarker = ({ database }) =>
+        getDocs(query(collection(database, 'deletedAccounts'), where('userId', '==', owner.id)));
 
     test('allows the user that it names to read a marker', async () => {
         await writeDeletionMarker(owner);
 
-        expect((await getDoc(getMarkerReference(owner))).exists()).toBe(true);
+        expect((await queryMarker(owner)).size).toBe(1);
     });
 
     test('denies a read by another user', () => assertFails(getDoc(getMarkerReference(otherUser))));
+
+    test('denies a query by another user', () => assertFails(queryMarker(otherUser)));
+
+    test('denies a query without the filter', () =>
+        assertFails(getDocs(collection(owner.database, 'deletedAccounts'))));
 
     test('denies creation', () => assertFails(setDoc(getMarkerReference(owner), {})));
 

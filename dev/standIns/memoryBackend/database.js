@@ -133,6 +133,15 @@ export function createMemoryDatabase({ server, network, getUserId }) {
             );
         },
 
+        subscribeToDeletionMarker(userId, onNext, onError) {
+            const isMatch = (document) => document.userId === userId;
+            return listen(
+                { collection: 'deletedAccounts', isMatch, isAllowed: () => userId === getUserId() },
+                ({ readMatches, isFromCache }) => onNext({ hasMarker: readMatches().length > 0, isFromCache }),
+                onError,
+            );
+        },
+
         subscribeToChanges(collection, { userId, syncedSince }, onNext, onError) {
             const isMatch = (document) => document.userId === userId && document.syncedAt >= syncedSince;
             return listen(

@@ -98,7 +98,7 @@ function createCallables(server, userId) {
             server.write('groups', group.id, { ...group, inviteCode: createInviteCode() });
         },
         deleteAccount() {
-            server.write('deletedAccounts', userId, { deletedAt: server.getNow() });
+            server.write('deletedAccounts', userId, { userId, deletedAt: server.getNow() });
             leaveGroup();
             for (const collection of USER_COLLECTIONS) {
                 const documents = server.list(collection).filter((document) => document.userId === userId);

@@ -49,7 +49,7 @@ async function deleteAuthUser(userId) {
 exports.deleteAccount = onCall({ secrets: [codeHmacKey], timeoutSeconds: 300 }, async (request) => {
     const userId = getCallerId(request);
 
-    await getDocumentReference('deletedAccounts', userId).set({ deletedAt: FieldValue.serverTimestamp() });
+    await getDocumentReference('deletedAccounts', userId).set({ userId, deletedAt: FieldValue.serverTimestamp() });
     await deleteProfileAndMembership(userId);
     for (const collectionName of USER_COLLECTIONS) {
         await deleteUserDocuments(collectionName, userId);

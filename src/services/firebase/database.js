@@ -85,6 +85,15 @@ export function createDatabase(firestore, network) {
             return subscribe(getReference(collectionName, id), readSnapshot, onNext, onError);
         },
 
+        /**
+         * A query, not a document listener: the SDK dates a missing document by the stream's latest snapshot, and
+         * discards its creation as outdated if a later commit was delivered first, as happens on the emulator.
+         */
+        subscribeToDeletionMarker(userId, onNext, onError) {
+            const markerQuery = query(collection(firestore, 'deletedAccounts'), where('userId', '==', userId));
+            return subscribe(markerQuery, (snapshot) => ({ hasMarker: !snapshot.empty }), onNext, onError);
+        },
+
         /** Each snapshot holds only the documents that were added or modified since the previous one. */
         subscribeToChanges(collectionName, { userId, syncedSince }, onNext, onError) {
             const changesQuery = query(

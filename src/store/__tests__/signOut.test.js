@@ -179,7 +179,7 @@ describe('deleteAccount', () => {
     test('calls again when the server fails after writing the marker', async () => {
         backend.scriptCallable('deleteAccount', async () => {
             backend.scriptCallable('deleteAccount', null);
-            backend.seedDocuments({ deletedAccounts: [{ id: TEST_USER_ID }] });
+            backend.seedDocuments({ deletedAccounts: [{ id: TEST_USER_ID, userId: TEST_USER_ID }] });
             await advanceClock();
             throw new AppError('unexpected');
         });

@@ -2,7 +2,10 @@ import { FIRST_RESPONSE_TIMEOUT_MS, createListenerRegistry } from '../listeners'
 
 function startListener() {
     const subscribe = jest.fn(() => () => {});
-    const stopListener = createListenerRegistry().listen({ subscribe, handleSnapshot: () => {} });
+    const stopListener = createListenerRegistry({ onRecovery: () => {} }).listen({
+        subscribe,
+        handleSnapshot: () => {},
+    });
     return { subscribe, stopListener, emitSnapshot: (snapshot) => subscribe.mock.lastCall[0](snapshot) };
 }
 

@@ -9,6 +9,7 @@ import {
 import { addDaysToDate } from '../../domain/dates';
 import { INITIAL_RETRY_DELAY_MS } from '../backoff';
 import { CURSOR_OVERLAP_MS } from '../pull';
+import { CONNECTION_TIMEOUT_MS, RECONNECT_DELAY_MS } from '../syncEngine';
 
 const CURSOR_KEY = 'user-1/cursors/shifts';
 
@@ -119,4 +120,25 @@ describe('when storage refuses a pulled record', () => {
 
         expect(device.listRecords('shifts')).toMatchObject([{ id: 'first' }, { id: 'second' }]);
     });
+
+    test('the device reports itself as synced once it has arrived', async () => {
+        const recoveryStartedAt = Date.now();
+        device.storage.failWrites(false);
+
+        await advanceClock(INITIAL_RETRY_DELAY_MS * 10);
+
+        expect(device.getState().lastSyncedAt).toBeGreaterThan(recoveryStartedAt);
+    });
+});
+
+test('restarts the connection when the server stays unresponsive', async () => {
+    const backend = createTestBackend();
+    const previousDevice = await startDevice(backend);
+    backend.setHanging(true);
+    const device = await restartDevice(backend, previousDevice);
+    const reconnect = jest.spyOn(device.database, 'reconnect');
+
+    await advanceClock(CONNECTION_TIMEOUT_MS + RECONNECT_DELAY_MS);
+
+    expect(reconnect).toHaveBeenCalledTimes(1);
 });

@@ -189,6 +189,19 @@ test('signing out and in again returns the history', async () => {
     await waitForShifts(device, [shift]);
 });
 
+test('a device sees a deletion marker that is committed among other writes', async () => {
+    const userStore = device.getUserStore();
+    const writeShift = () => writeDocuments({ shifts: [buildNewShift({ userId: user.id })] });
+
+    await Promise.all([
+        writeShift(),
+        writeDocuments({ deletedAccounts: [{ id: user.id, userId: user.id }] }),
+        writeShift(),
+    ]);
+
+    await waitUntil(() => expect(userStore.store.getState().isAccountDeleted).toBe(true));
+});
+
 test('after account deletion a second device signs out, uploads nothing and keeps nothing', async () => {
     const secondDevice = await startEmulatorDevice(user);
     await disconnectDevice(secondDevice);
