@@ -1,22 +1,10 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 
 import { useSyncErrorText } from '../../hooks/useSyncErrorText';
-import Box from './Box';
-import Icon from './Icon';
-import Text from './Text';
+import ErrorCaption from './ErrorCaption';
 
 /** Shown on a row while the server refuses any of `recordIds`. */
 export default function SyncError({ recordIds, ...props }) {
     const message = useSyncErrorText(recordIds);
-    if (!message) {
-        return null;
-    }
-    return (
-        <Box flexDirection="row" alignItems="center" gap="s" marginTop="xs" {...props}>
-            <Icon icon={CloudAlert} size={16} color="danger" />
-            <Text variant="caption" color="danger" flex={1}>
-                {message}
-            </Text>
-        </Box>
-    );
+    return <ErrorCaption icon={CloudAlert} message={message} marginTop="xs" {...props} />;
 }
