@@ -33,7 +33,7 @@ export default function TabBar({ state, navigation }) {
             padding="xs"
             borderRadius="full"
             borderWidth={1}
-            borderColor="border"
+            borderColor="floatingBorder"
             backgroundColor="surface"
             style={SHADOW_STYLE}
         >

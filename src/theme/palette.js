@@ -12,6 +12,7 @@ export const LIGHT_COLORS = {
     surface: '#FFFDF9',
     surfaceInset: '#E9E0CE',
     border: '#E2D8C5',
+    floatingBorder: '#E2D8C5',
     textPrimary: '#1F1812',
     textSecondary: '#5E5143',
     primary: '#1C4E74',
@@ -40,6 +41,8 @@ export const DARK_COLORS = {
     surface: '#211B16',
     surfaceInset: '#2F271F',
     border: '#372E25',
+    // A shadow does not show on a dark background, so a lighter border separates the tab bar from the cards under it.
+    floatingBorder: '#5E5143',
     textPrimary: '#F5EEE2',
     textSecondary: '#BDAE9A',
     primary: '#93C2EA',
