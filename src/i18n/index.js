@@ -16,12 +16,23 @@ const i18n = createInstance({
 });
 i18n.init();
 
+// A lookup in i18next resolves its options and fallbacks anew, and a month grid makes about a hundred.
+const templateCache = new Map();
+
+function getTemplate(key, count) {
+    const cacheKey = `${i18n.language} ${key} ${count}`;
+    if (!templateCache.has(cacheKey)) {
+        templateCache.set(cacheKey, i18n.t(key, { count, skipInterpolation: true }));
+    }
+    return templateCache.get(cacheKey);
+}
+
 /**
  * Translates `key`. The language is set once per launch, because changing the layout direction reloads the app, so
  * components need no subscription. Never call this at module scope: the language is not set yet.
  */
 export function t(key, values = {}) {
-    const template = i18n.t(key, { count: values.count, skipInterpolation: true });
+    const template = getTemplate(key, values.count);
     // One pass keeps users' text as text. i18next's interpolation would expand a placeholder inside a value.
     return template.replace(/{{(\w+)}}/g, (placeholder, name) => values[name] ?? '');
 }
