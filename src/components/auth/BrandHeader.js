@@ -1,18 +1,15 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { t } from '../../i18n';
 import Box from '../common/Box';
 import BrandMark from '../common/BrandMark';
 import Text from '../common/Text';
 import LanguageButton from './LanguageButton';
 
-const MIN_FULL_LAYOUT_HEIGHT = 750;
-
 /** On a short screen the brand shares one line with the language button, so that the form fits without scrolling. */
 export default function BrandHeader() {
-    const { height } = useWindowDimensions();
+    const isShortWindow = useIsShortWindow();
 
-    if (height < MIN_FULL_LAYOUT_HEIGHT) {
+    if (isShortWindow) {
         return (
             <Box gap="s" marginTop="s">
                 <Box flexDirection="row" flexWrap="wrap" alignItems="center" gap="m">

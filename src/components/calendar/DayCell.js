@@ -5,14 +5,17 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { formatDate, formatShiftType, joinList } from '../../i18n/format';
+import { MIN_TARGET_SIZE } from '../../theme/theme';
 import ClockInTicks from './ClockInTicks';
 import DayNumber from './DayNumber';
 import GridChip from './GridChip';
 
 const styles = StyleSheet.create({
     cell: { flex: 1, minHeight: 56, alignItems: 'center', paddingTop: 1 },
+    compactCell: { minHeight: MIN_TARGET_SIZE },
     cellWithoutNumber: { paddingTop: 14 },
     selection: { position: 'absolute', top: 1, bottom: 1, start: 1, end: 1, borderWidth: 1, borderRadius: 10 },
+    compactSelection: { top: 0, bottom: 0 },
     marks: { height: 9, flexDirection: 'row', alignItems: 'center' },
     pressed: { opacity: 0.5 },
 });
@@ -32,6 +35,7 @@ function DayCell({
     description,
     isToday = false,
     isSelected,
+    isCompact = false,
     hasNumber = true,
     onPress,
 }) {
@@ -44,7 +48,7 @@ function DayCell({
         warning,
         description,
     ]);
-    const ticks = clockInCount > 0 && <ClockInTicks count={clockInCount} />;
+    const ticks = clockInCount > 0 && <ClockInTicks count={clockInCount} size={isCompact ? 9 : 11} />;
     const selectionColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
     return (
@@ -53,14 +57,19 @@ function DayCell({
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onPress(date)}
-            style={({ pressed }) => [styles.cell, !hasNumber && styles.cellWithoutNumber, pressed && styles.pressed]}
+            style={({ pressed }) => [
+                styles.cell,
+                isCompact && styles.compactCell,
+                !hasNumber && styles.cellWithoutNumber,
+                pressed && styles.pressed,
+            ]}
         >
-            {isSelected && <View style={[styles.selection, selectionColors]} />}
-            {hasNumber && <DayNumber date={date} isToday={isToday} />}
-            {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} isInset={isSelected} />}
+            {isSelected && <View style={[styles.selection, isCompact && styles.compactSelection, selectionColors]} />}
+            {hasNumber && <DayNumber date={date} isToday={isToday} isCompact={isCompact} />}
+            {Boolean(chipTypes) && <GridChip chipTypes={chipTypes} isInset={isSelected} isCompact={isCompact} />}
             {warning ? (
                 <View style={styles.marks}>
-                    <TriangleAlert size={10} strokeWidth={2.6} color={colors.danger} />
+                    <TriangleAlert size={isCompact ? 8 : 10} strokeWidth={2.6} color={colors.danger} />
                     {ticks}
                 </View>
             ) : (

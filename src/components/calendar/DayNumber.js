@@ -1,22 +1,21 @@
 import { useTheme } from '@shopify/restyle';
+import { StyleSheet } from 'react-native';
 
-import Text from '../common/Text';
+import GridText from '../common/GridText';
 
-const CIRCLE_STYLE = { minWidth: 22, borderRadius: 11, overflow: 'hidden' };
+const styles = StyleSheet.create({
+    regular: { fontSize: 13, lineHeight: 22, minWidth: 22, borderRadius: 11, overflow: 'hidden' },
+    compact: { fontSize: 12, lineHeight: 18, minWidth: 20, borderRadius: 9, overflow: 'hidden' },
+});
 
-export default function DayNumber({ date, isToday }) {
+export default function DayNumber({ date, isToday, isCompact = false }) {
     const { colors } = useTheme();
     return (
-        <Text
-            variant="control"
-            fontSize={13}
-            lineHeight={22}
-            textAlign="center"
+        <GridText
             color={isToday ? 'onSelected' : 'textPrimary'}
-            maxFontSizeMultiplier={1}
-            style={[CIRCLE_STYLE, isToday && { backgroundColor: colors.selected }]}
+            style={[isCompact ? styles.compact : styles.regular, isToday && { backgroundColor: colors.selected }]}
         >
             {Number(date.slice(8))}
-        </Text>
+        </GridText>
     );
 }

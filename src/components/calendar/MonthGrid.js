@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMonthWeeks, getWeekRange, listDatesInRange } from '../../domain/dates';
 import { useToday } from '../../hooks/useClock';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useUserState } from '../../hooks/useUserStore';
 import Card from '../common/Card';
 import HorizontalSwipe from '../common/HorizontalSwipe';
@@ -12,7 +13,8 @@ import WeekdayName from './WeekdayName';
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1 },
-    header: { flexDirection: 'row', paddingVertical: 8 },
+    header: { flexDirection: 'row', paddingVertical: 7 },
+    compactHeader: { paddingVertical: 2 },
     row: { flexGrow: 1, flexDirection: 'row', borderTopWidth: 1 },
     column: { flex: 1 },
 });
@@ -24,6 +26,7 @@ const styles = StyleSheet.create({
 export default function MonthGrid({ monthKey, getCellProps, onDayPress, onStep }) {
     const { colors } = useTheme();
     const today = useToday();
+    const isCompact = useIsShortWindow();
     const firstDayOfWeek = useUserState((state) => state.profile.firstDayOfWeek);
     const weeks = useMemo(() => getMonthWeeks(monthKey, firstDayOfWeek), [monthKey, firstDayOfWeek]);
     const headerDates = useMemo(() => listDatesInRange(getWeekRange(today, firstDayOfWeek)), [today, firstDayOfWeek]);
@@ -32,11 +35,9 @@ export default function MonthGrid({ monthKey, getCellProps, onDayPress, onStep }
     return (
         <HorizontalSwipe onStep={onStep} style={styles.container}>
             <Card flexGrow={1} padding="xs">
-                <View aria-hidden style={styles.header}>
+                <View aria-hidden style={[styles.header, isCompact && styles.compactHeader]}>
                     {headerDates.map((date) => (
-                        <View key={date} style={styles.column}>
-                            <WeekdayName date={date} />
-                        </View>
+                        <WeekdayName key={date} date={date} style={styles.column} />
                     ))}
                 </View>
                 {weeks.map((week, rowIndex) => (
@@ -47,6 +48,7 @@ export default function MonthGrid({ monthKey, getCellProps, onDayPress, onStep }
                                     key={columnIndex}
                                     date={date}
                                     isToday={date === today}
+                                    isCompact={isCompact}
                                     onPress={onDayPress}
                                     {...getCellProps(date)}
                                 />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useWindowDimensions } from 'react-native';
 
 import { findNextRotationBlock, findRotationBlock, getRotationProgress } from '../../domain/rotations';
 import { useToday } from '../../hooks/useClock';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useUserState } from '../../hooks/useUserStore';
 import { t } from '../../i18n';
 import { formatDepartment, formatInlineDate, joinDetails, joinList } from '../../i18n/format';
@@ -14,13 +14,11 @@ import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-const COMPACT_WINDOW_HEIGHT = 750;
-
 export default function RotationBanner() {
     const navigation = useNavigation();
     const today = useToday();
     const blocks = useUserState((state) => state.rotationBlocks);
-    const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+    const isCompact = useIsShortWindow();
 
     const block = findRotationBlock(blocks, today);
     const nextBlock = findNextRotationBlock(blocks, today);

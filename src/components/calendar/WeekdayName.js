@@ -2,20 +2,13 @@ import { memo } from 'react';
 
 import { isRightToLeft } from '../../i18n';
 import { formatDate } from '../../i18n/format';
-import Text from '../common/Text';
+import GridText from '../common/GridText';
 
-function WeekdayName({ date }) {
+function WeekdayName({ date, style }) {
     return (
-        <Text
-            variant="label"
-            fontSize={isRightToLeft() ? 11 : 12}
-            textTransform="none"
-            letterSpacing={0}
-            textAlign="center"
-            maxFontSizeMultiplier={1.1}
-        >
+        <GridText color="textSecondary" style={[{ fontSize: isRightToLeft() ? 11 : 12, lineHeight: 18 }, style]}>
             {formatDate(date, 'weekday')}
-        </Text>
+        </GridText>
     );
 }
 

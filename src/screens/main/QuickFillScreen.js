@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import Box from '../../components/common/Box';
 import Button from '../../components/common/Button';
@@ -17,6 +16,7 @@ import { isDraftSaved, toggleDraft } from '../../domain/quickFill';
 import { extendRangeSelection } from '../../domain/rangeSelection';
 import { SHIFT_TYPES } from '../../domain/shifts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useQuickFillCommands } from '../../hooks/useQuickFillCommands';
 import { useQuickFillDrafts } from '../../hooks/useQuickFillDrafts';
 import { useServices } from '../../hooks/useServices';
@@ -26,15 +26,13 @@ import { t } from '../../i18n';
 import { formatMonth } from '../../i18n/format';
 import { selectRecordsInRange } from '../../store/selectors';
 
-// Below this height the tools would be scrolled out of view under the grid, so they move to the footer.
-const COMPACT_WINDOW_HEIGHT = 780;
-
 /** Route params: `{ monthKey }`. */
 export default function QuickFillScreen({ route }) {
     const { store } = useUserStore();
     const { haptics } = useServices();
     const toast = useToast();
-    const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+    // In a short window the tools would be out of view under the grid, so they move to the footer.
+    const isCompact = useIsShortWindow();
     const [monthKey, setMonthKey] = useState(route.params.monthKey);
     const [type, setType] = useState(SHIFT_TYPES[0]);
     const [isRepeating, setIsRepeating] = useState(false);
