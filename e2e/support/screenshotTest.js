@@ -7,7 +7,7 @@ import { loadApp } from './browserApp';
 import { SCREENSHOT_DIRECTORY } from './screenshotVariants';
 
 export const TODAY = '2027-01-13';
-export const NOW = toLocalDate(TODAY, '09:41');
+const NOW = toLocalDate(TODAY, '09:41');
 
 const ANIMATION_TIME_MS = 700;
 
