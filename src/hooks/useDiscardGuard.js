@@ -29,7 +29,10 @@ export function useDiscardGuard(hasUnsavedChanges) {
     });
 
     return function leaveScreen(navigate = () => navigation.goBack()) {
-        isLeavingRef.current = true;
-        navigate();
+        // A slow request can finish after its screen was closed, and `navigate` would then close another one.
+        if (navigation.isFocused()) {
+            isLeavingRef.current = true;
+            navigate();
+        }
     };
 }

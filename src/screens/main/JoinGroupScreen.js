@@ -24,7 +24,10 @@ export default function JoinGroupScreen({ navigation }) {
     const join = useAction(
         async () => {
             await joinGroup(userStore, inviteCode);
-            navigation.popTo('Group');
+            // The user may have closed this screen during the request.
+            if (navigation.isFocused()) {
+                navigation.popTo('Group');
+            }
         },
         { onError: (error) => setErrorMessage(formatError(error)) },
     );

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildShift } from '../../../../dev/testing/factories';
 import { buildGroupDocuments, buildGroupOptions } from '../../../../dev/testing/groupFixtures';
-import { press, typeText } from '../../../../dev/testing/interactions';
+import { advanceTime, press, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 const OTHER_GROUP = buildGroupDocuments({
@@ -79,6 +79,40 @@ describe('without a group', () => {
 
         expect(screen.getByText(/^No network/)).toBeOnTheScreen();
         expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABC234');
+    });
+});
+
+describe('a response that arrives after its screen was closed', () => {
+    async function openShiftEditorAndRespond(app) {
+        await press('Back');
+        await press('Add shift');
+        await act(async () => app.backend.setHanging(false));
+        await advanceTime();
+    }
+
+    test('to joining leaves the current screen open', async () => {
+        const app = await openGroup();
+        app.backend.setHanging(true);
+        await submitInviteCode('Join with a code', 'ABC234');
+        await press('Close');
+
+        await openShiftEditorAndRespond(app);
+
+        expect(screen.getByLabelText('Save shift')).toBeOnTheScreen();
+    });
+
+    test('to creating leaves the current screen open', async () => {
+        const app = await openGroup();
+        app.backend.setHanging(true);
+        await press('Create a group');
+        await typeText('Group name', 'Ward 9');
+        await press('Create group');
+        await press('Close');
+        await press('Discard');
+
+        await openShiftEditorAndRespond(app);
+
+        expect(screen.getByLabelText('Save shift')).toBeOnTheScreen();
     });
 });
 
