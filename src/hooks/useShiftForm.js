@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { expandRange, getDayRange } from '../domain/dates';
@@ -6,6 +7,7 @@ import { shiftSchema } from '../domain/recordSchemas';
 import { getDepartmentOnDate } from '../domain/rotations';
 import { SHIFT_TYPES, buildShiftDraft, findOverlappingShift } from '../domain/shifts';
 import { selectRecordsInRange } from '../store/selectors';
+import { useServices } from './useServices';
 import { useUserStore } from './useUserStore';
 
 const formSchema = shiftSchema.pick({
@@ -29,11 +31,12 @@ function buildInitialShift({ profile, rotationBlocks, shifts }, date) {
 /** The form state of the Shift editor, for `savedShift` or else for a new shift on `date`. */
 export function useShiftForm({ savedShift, date }) {
     const { store } = useUserStore();
-    const form = useForm({
-        resolver: zodResolver(formSchema),
-        mode: 'onChange',
-        defaultValues: savedShift ?? buildInitialShift(store.getState(), date),
-    });
+    const { createUuid } = useServices();
+    // A new shift needs its id now, or it would overlap its own saved copy while the editor closes.
+    const [initialShift] = useState(
+        () => savedShift ?? { ...buildInitialShift(store.getState(), date), id: createUuid() },
+    );
+    const form = useForm({ resolver: zodResolver(formSchema), mode: 'onChange', defaultValues: initialShift });
     const shift = useWatch({ control: form.control });
 
     function setFields(fields) {

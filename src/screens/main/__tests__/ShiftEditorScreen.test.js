@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildRotationBlock, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
 import { advanceTime, pickValue, press, typeText } from '../../../../dev/testing/interactions';
@@ -54,6 +55,15 @@ test('refuses an overlapping shift and names the saved one', async () => {
     expect(screen.getByText('Clashes with your Day shift')).toBeOnTheScreen();
     expect(screen.getByText('Not saved. It clashes with your Day shift on Wed 10 Mar, 08:00–20:00.')).toBeOnTheScreen();
     expect(app.listSyncedRecords('shifts')).toHaveLength(1);
+});
+
+test('reports no overlap of a new shift with itself while the editor closes', async () => {
+    await openNewShift();
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await press('Save shift');
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(expect.stringContaining('Clashes'));
 });
 
 test('opens on the first type that fits the date', async () => {
