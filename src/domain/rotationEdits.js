@@ -1,5 +1,5 @@
 // Each edit takes all of a user's blocks, sorted by start date, and returns the new list in the same form.
-import { sortByKey } from './collections';
+import { pickChangedFields, sortByKey } from './collections';
 import { DAYS_PER_WEEK, addDaysToDate, countDaysBetween, countDaysInRange } from './dates';
 import { AppError } from './errors';
 import { findOverlappingBlock, sortRotationBlocks } from './rotations';
@@ -66,6 +66,16 @@ export function upsertRotationBlock(blocks, block, moveDayCount = 0) {
     const isUnchanged = EDITABLE_FIELDS.every((name) => block[name] === previousBlock?.[name]);
     const order = previousBlock?.order ?? Math.max(-1, ...blocks.map((other) => other.order)) + 1;
     return sortAndAssignOrder([...otherBlocks, isUnchanged ? previousBlock : { ...block, order, source: 'manual' }]);
+}
+
+/** Returns the block of `blocks` with the `values` that differ from `initialBlock`, which keeps a synced edit. */
+export function mergeRotationEdit(blocks, initialBlock, values) {
+    const storedBlock = blocks.find(({ id }) => id === initialBlock.id) ?? initialBlock;
+    const changedFields = pickChangedFields(values, initialBlock);
+    // A start from one edit and an end from another could make a range that nobody entered.
+    const range = { startDate: values.startDate, endDate: values.endDate };
+    const hasRangeChanged = Object.keys(range).some((name) => name in changedFields);
+    return { ...storedBlock, ...changedFields, ...(hasRangeChanged && range) };
 }
 
 export function removeRotationBlock(blocks, blockId) {

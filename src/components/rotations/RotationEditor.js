@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { MAX_DEPARTMENT_LENGTH, rotationBlockSchema } from '../../domain/recordSchemas';
-import { suggestRotationRange } from '../../domain/rotationEdits';
+import { mergeRotationEdit, suggestRotationRange } from '../../domain/rotationEdits';
 import { listTemplateDepartments } from '../../domain/rotationTemplates';
 import { findOverlappingBlock } from '../../domain/rotations';
 import { useAction } from '../../hooks/useAction';
@@ -70,7 +70,8 @@ export default function RotationEditor({ plan, block }) {
 
     const save = useAction(
         form.handleSubmit(async (fields) => {
-            if (await saveBlock({ ...fields, id: initialBlock.id, department: parseDepartment(fields.department) })) {
+            const editedValues = { ...fields, department: parseDepartment(fields.department) };
+            if (await saveBlock(mergeRotationEdit(plan.blocks, initialBlock, editedValues))) {
                 leaveScreen();
             }
         }),

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { buildShift } from '../../../../dev/testing/factories';
+import { buildRotationBlock, buildShift } from '../../../../dev/testing/factories';
 import { advanceTime, pickValue, press, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { DEFAULT_SHIFT_TIMES } from '../../../domain/shifts';
@@ -43,6 +43,38 @@ describe('the Shift editor', () => {
         await press('Save shift');
 
         expect(app.listSyncedRecords('shifts')).toMatchObject([{ type: 'day', start: '08:00', end: '18:30' }]);
+    });
+});
+
+describe('the Rotation editor', () => {
+    async function openSavedBlock() {
+        const app = await renderApp({ rotationBlocks: [buildRotationBlock()] });
+        await press(/^Rotations,/);
+        await press(/^Surgery,/);
+        return app;
+    }
+
+    test('keeps the dates from another phone', async () => {
+        const range = { startDate: '2027-05-31', endDate: '2027-08-29' };
+        const app = await openSavedBlock();
+        await typeText('Department', 'Urology');
+        await editRemotely(app, 'rotationBlocks', range);
+
+        await press('Save rotation');
+
+        expect(app.listSyncedRecords('rotationBlocks')).toMatchObject([{ department: 'Urology', ...range }]);
+    });
+
+    test('keeps the department from another phone', async () => {
+        const app = await openSavedBlock();
+        await pickValue(/^Last day/, '2027-06-06');
+        await editRemotely(app, 'rotationBlocks', { department: 'Urology' });
+
+        await press('Save rotation');
+
+        expect(app.listSyncedRecords('rotationBlocks')).toMatchObject([
+            { department: 'Urology', endDate: '2027-06-06' },
+        ]);
     });
 });
 
