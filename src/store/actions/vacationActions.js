@@ -6,6 +6,12 @@ function toDeletion(day) {
     return { collection: 'vacationDays', record: { ...day, deleted: true } };
 }
 
+/** An unedited `note` gives way to the stored one, which a sync may have changed since `replacedDays` were read. */
+function resolveNote(vacationDays, replacedDays, note) {
+    const [storedDay] = replacedDays.flatMap(({ date }) => selectRecordsInRange(vacationDays, getDayRange(date)));
+    return storedDay && note === replacedDays[0].note ? storedDay.note : note;
+}
+
 /**
  * Saves a vacation day on each of `dates`, deletes the other `replacedDays` and cancels `cancelledShifts`, as one batch
  * with one `undo`. A date that belongs to another entry keeps its note.
@@ -15,11 +21,12 @@ export function saveVacation(userStore, { dates, note, replacedDays = [], cancel
         const isTaken = (date) =>
             selectRecordsInRange(vacationDays, getDayRange(date)).length > 0 &&
             !replacedDays.some((day) => day.date === date);
+        const savedNote = resolveNote(vacationDays, replacedDays, note);
         const additions = dates
             .filter((date) => !isTaken(date))
             .map((date) => ({
                 collection: 'vacationDays',
-                record: { date, note, internshipYear: getInternshipYear(date, profile.internshipStart) },
+                record: { date, note: savedNote, internshipYear: getInternshipYear(date, profile.internshipStart) },
             }));
         const deletions = replacedDays.filter((day) => !dates.includes(day.date)).map(toDeletion);
         // The stored version is cancelled, because a sync may have edited or deleted the shift since it was listed.

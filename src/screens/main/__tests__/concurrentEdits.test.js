@@ -1,8 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import { buildRotationBlock, buildShift } from '../../../../dev/testing/factories';
+import { buildRotationBlock, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
 import { advanceTime, pickValue, press, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { openVacationTab } from '../../../../dev/testing/vacationSteps';
 import { DEFAULT_SHIFT_TIMES } from '../../../domain/shifts';
 
 /** Sets `fields` on the only record of `collection` on the server, as another phone's push does. */
@@ -76,6 +77,18 @@ describe('the Rotation editor', () => {
             { department: 'Urology', endDate: '2027-06-06' },
         ]);
     });
+});
+
+test('the Vacation editor keeps a note from another phone', async () => {
+    const note = 'Approved by Dr Hany';
+    const app = await openVacationTab({ vacationDays: [buildVacationDay({ date: '2027-03-15' })] });
+    await press(/^15 March/);
+    await pickValue(/^Last day/, '2027-03-16');
+    await editRemotely(app, 'vacationDays', { note });
+
+    await press('Save 2 days');
+
+    expect(app.listSyncedRecords('vacationDays')).toMatchObject([{ note }, { note }]);
 });
 
 test('the Profile screen keeps an allowance from another phone', async () => {
