@@ -45,14 +45,16 @@ export default function CalendarScreen({ navigation, route }) {
 
     const visibleDate = route.params?.date ?? today;
     const monthKey = getMonthKey(visibleDate);
-    const range = view === 'week' ? getWeekRange(visibleDate, firstDayOfWeek) : getMonthRange(monthKey);
+    const getRange = (date) =>
+        view === 'week' ? getWeekRange(date, firstDayOfWeek) : getMonthRange(getMonthKey(date));
+    const range = getRange(visibleDate);
 
     const handleDayPress = useCallback((date) => navigation.navigate('DayDetail', { date }), [navigation]);
 
     function handleStep(step) {
         const date =
             view === 'week' ? addDaysToDate(visibleDate, step * DAYS_PER_WEEK) : addMonthsToDate(visibleDate, step);
-        navigation.setParams({ date: date === today ? undefined : date });
+        navigation.setParams({ date: isDateInRange(today, getRange(date)) ? undefined : date });
     }
 
     function handleAddPress() {

@@ -163,3 +163,13 @@ test("includes a refusal in the label of the agenda's row", async () => {
 
     expect(screen.getByLabelText(/^Wednesday 10 March, Day.*the server did not accept it\.$/)).toBeOnTheScreen();
 });
+
+test("opens today's week after a step to a shorter month and back", async () => {
+    await renderApp({ now: toLocalDate('2027-01-31') });
+    await press('Next month');
+    await press('Previous month');
+
+    await press('Week', 'radio');
+
+    expect(screen.getByRole('heading', { name: '30 Jan – 5 Feb' })).toBeOnTheScreen();
+});
