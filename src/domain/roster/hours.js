@@ -16,17 +16,21 @@ function toHourOfDay(hour, isAfterNoon) {
     return hour > 12 ? hour : (hour % 12) + (isAfterNoon ? 12 : 0);
 }
 
-function isAfterNoonPeriod(period) {
-    return !/^[aص]/.test(period);
+/** "ليلا" (at night) spans midnight: 10 is 22:00, while 12 is 00:00 and 2 is 02:00. */
+function isAfterNoonPeriod(period, hour) {
+    return period === 'ليلا' ? hour >= 6 && hour < 12 : !/^[aص]/.test(period);
 }
 
 /** Returns the start and end hours on the 24-hour clock, or `null` when neither the text nor `type` decides them. */
 function resolveHours([, startText, , startPeriod, endText, , endPeriod], type) {
     const [start, end] = [Number(startText), Number(endText)];
     if (startPeriod && endPeriod) {
-        return [toHourOfDay(start, isAfterNoonPeriod(startPeriod)), toHourOfDay(end, isAfterNoonPeriod(endPeriod))];
+        return [
+            toHourOfDay(start, isAfterNoonPeriod(startPeriod, start)),
+            toHourOfDay(end, isAfterNoonPeriod(endPeriod, end)),
+        ];
     }
-    if (start > 12 || end > 12) {
+    if (start === 0 || start > 12 || end > 12) {
         return [start, end];
     }
     if (type === 'night') {
