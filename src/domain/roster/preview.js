@@ -1,7 +1,9 @@
 import { getDepartmentOnDate } from '../rotations';
 import { buildShiftDraft, findOverlappingShift, isActiveShift, listOverlappingShifts, sortShifts } from '../shifts';
 import { isShiftOnDates } from '../vacation';
+import { parseHours } from './hours';
 import { getLabelKey } from './labels';
+import { normalizeText } from './text';
 
 /** The choice for a label that the user does not work, stored beside the shift types in `labelTypes`. */
 export const NOT_A_SHIFT = 'notAShift';
@@ -30,9 +32,11 @@ function getItemKey({ date, type, start, end }) {
 
 function buildItems({ entries, labelTypes, profile, rotationBlocks }) {
     const itemsByKey = new Map();
-    for (const { date, type: knownType, label, hours } of entries) {
+    for (const { date, type: knownType, label, hours: knownHours } of entries) {
         const type = knownType ?? getChosenType(label, labelTypes);
         if (type && type !== NOT_A_SHIFT) {
+            // The chosen type decides hours that are ambiguous without one, as in "On call 10-8".
+            const hours = knownHours ?? parseHours(normalizeText(label), type);
             const department = getDepartmentOnDate(rotationBlocks, date);
             const shift = { ...buildShiftDraft({ date, type, profile, department }), ...hours };
             itemsByKey.set(getItemKey(shift), { key: getItemKey(shift), shift, hasWrittenHours: Boolean(hours) });

@@ -32,6 +32,14 @@ describe('buildPreviewItems', () => {
         expect(buildItems({ entries: [buildEntry({ hours })] })).toMatchObject([{ shift: hours }]);
     });
 
+    test('reads ambiguous hours by the type that the user chose for their label', () => {
+        const entries = [buildEntry({ type: null, label: 'On call 10-8' })];
+
+        expect(buildItems({ entries, labelTypes: { 'on call 10 8': 'night' } })).toMatchObject([
+            { shift: { type: 'night', start: '22:00', end: '08:00' } },
+        ]);
+    });
+
     test('lists a repeated entry once', () => {
         expect(buildItems({ entries: [buildEntry(), buildEntry({ label: 'Day' })] })).toHaveLength(1);
     });
