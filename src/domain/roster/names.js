@@ -1,4 +1,4 @@
-import { parseLabels } from './labels';
+import { isShiftLabel, parseLabels } from './labels';
 import { memoize } from './memoize';
 import { cleanText, hasLetter, listWords } from './text';
 
@@ -20,6 +20,12 @@ export function getNameKey(name) {
 
 /** A cell of names may say "off" or "X" where nobody is on duty. */
 const isName = memoize((text) => hasLetter(text) && parseLabels(text).length > 0);
+
+/** The name ليلى is also the label of a night, so the `cells` under such a heading show which of the two it is. */
+export function hasMostlyLabels(cells) {
+    const dutyCells = cells.filter(isName);
+    return dutyCells.filter(isShiftLabel).length * 2 > dutyCells.length;
+}
 
 /** Returns the names in a cell that lists several people. */
 export function splitNames(cell) {

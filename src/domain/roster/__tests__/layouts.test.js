@@ -66,6 +66,12 @@ describe('people by days', () => {
         expect(listShifts(roster)).toEqual(['Mona 03-01 day', 'Mona 04-01 night']);
     });
 
+    test('reads the row of ليلى, whose name is spelt like the label of a night', () => {
+        const roster = parseLines('الاسم|1|2|3', 'ليلى|نهار|راحة|سهر', 'منى||نهار|');
+
+        expect(listShifts(roster)).toEqual(['ليلى 03-01 day', 'ليلى 03-03 night', 'منى 03-02 day']);
+    });
+
     test('reads names from the cells when the rows are shifts', () => {
         const roster = parseLines('Shift|1/3|2/3|3/3', 'Day|Mona, Ali||', 'Night||Mona|');
 
@@ -74,6 +80,12 @@ describe('people by days', () => {
 });
 
 describe('dates by shifts', () => {
+    test('reads columns of people when one is ليلى, whose name is spelt like the label of a night', () => {
+        const roster = parseLines('التاريخ|ليلى|منى', '1/3|نهار|سهر', '2/3|راحة|نهار');
+
+        expect(listShifts(roster)).toEqual(['ليلى 03-01 day', 'منى 03-01 night', 'منى 03-02 day']);
+    });
+
     test('reads Arabic headers, dates and lists of names', () => {
         const roster = parseLines(
             'اليوم|نبطشية (8 ص - 8 م)|سهر',

@@ -1,7 +1,7 @@
 // A row per date and a column per shift, with names in the cells. Columns headed by a person hold labels instead.
 import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
-import { splitNames } from '../names';
+import { hasMostlyLabels, splitNames } from '../names';
 import { addMonthOffsets } from '../resolveDates';
 import { findDateColumn, findWeekdayColumn, formatRow, getHeaderRole, splitSections } from '../table';
 import { hasLetter } from '../text';
@@ -60,9 +60,9 @@ function readAssignments(section) {
         .map((heading, index) => ({ heading, index }))
         .filter(({ heading, index }) => heading && index !== dateIndex && index !== weekdayIndex)
         .filter(({ heading }) => !/^(notes?|comments?|remarks|ملاحظات)$/i.test(heading));
-    const hasLabelsInCells =
-        !columns.some(({ heading }) => isShiftLabel(heading)) &&
-        rows.some((row) => columns.some(({ index }) => row[index] && isShiftLabel(row[index])));
+    const cells = rows.flatMap((row) => columns.map(({ index }) => row[index])).filter(Boolean);
+    const hasShiftHeading = columns.some(({ heading }) => isShiftLabel(heading));
+    const hasLabelsInCells = hasShiftHeading ? hasMostlyLabels(cells) : cells.some(isShiftLabel);
 
     return rows.flatMap((row, rowIndex) => {
         const dateParts = dates[rowIndex];

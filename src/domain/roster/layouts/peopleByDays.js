@@ -1,7 +1,7 @@
 // A row per person and a column per day, with labels in the cells. Rows headed by a shift hold names instead.
 import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
-import { splitNames } from '../names';
+import { hasMostlyLabels, splitNames } from '../names';
 import { addMonthOffsets } from '../resolveDates';
 import { countMatches, findNameColumn, findWeekdayRow, formatRow, getHeaderRole, splitSections } from '../table';
 import { hasLetter } from '../text';
@@ -30,7 +30,7 @@ function readRow(row, { header, dates, nameIndex, isSinglePerson }) {
     if (!hasLetter(heading) && !isSinglePerson) {
         return [{ text: formatRow(row), reason: 'missingName' }];
     }
-    const hasNamesInCells = isShiftLabel(heading);
+    const hasNamesInCells = isShiftLabel(heading) && !hasMostlyLabels(row.filter((_, index) => dates[index]));
     return row.flatMap((cell, index) => {
         const dateParts = dates[index];
         // A shift under an unreadable header is reported; other columns, such as totals, are not days.
