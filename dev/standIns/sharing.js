@@ -15,6 +15,7 @@ export function createFakeSharing() {
     }
 
     return {
+        deleteExports: createMethod('deleteExports'),
         shareText: createMethod('shareText'),
         shareCalendar: createMethod('shareCalendar'),
         sharePdf: createMethod('sharePdf'),

@@ -2,6 +2,7 @@ import { startBackgroundSync } from '../../src/background/backgroundSync';
 import { toLocalDate } from '../../src/domain/dates';
 import { createFakeNotifications } from '../standIns/notifications';
 import { createFakePushService } from '../standIns/push';
+import { createFakeSharing } from '../standIns/sharing';
 import { createFakeWidget } from '../standIns/widget';
 import { advanceClock, startDevice } from './testDevice';
 
@@ -13,7 +14,13 @@ export async function startBackgroundDevice(backend, options = {}) {
         widget = createFakeWidget(),
         ...deviceOptions
     } = options;
-    const device = { ...(await startDevice(backend, deviceOptions)), notifications, push, widget };
+    const device = {
+        ...(await startDevice(backend, deviceOptions)),
+        notifications,
+        push,
+        widget,
+        sharing: createFakeSharing(),
+    };
     const stopBackgroundSync = startBackgroundSync({ session: device.session, services: device });
     await advanceClock();
     return {

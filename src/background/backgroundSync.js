@@ -60,6 +60,7 @@ export function startBackgroundSync({ session, services }) {
     const unsubscribeFunctions = [
         session.store.subscribe(reconcileAll),
         session.addSignOutTask(deviceTokenSync.deleteToken),
+        session.addSignOutTask(services.sharing.deleteExports),
         subscribeToRecords(session, reconcileSchedule),
         subscribeToClock(reconcileSchedule),
         services.appState.onForeground(reconcileAll),

@@ -20,19 +20,30 @@ async function runShareTask(task) {
     }
 }
 
-/** The receiving app can read a file after the share sheet closes, so the next export deletes it. */
-function prepareExportFile(fileName) {
-    const directory = new Directory(Paths.cache, 'exports');
+function getExportDirectory() {
+    return new Directory(Paths.cache, 'exports');
+}
+
+function deleteExports() {
+    const directory = getExportDirectory();
     if (directory.exists) {
         directory.delete();
     }
+}
+
+/** The receiving app can read a file after the share sheet closes, so it stays until the next export or sign-out. */
+function prepareExportFile(fileName) {
+    deleteExports();
+    const directory = getExportDirectory();
     directory.create();
     return new File(directory, fileName);
 }
 
-/** Each method opens the system's share sheet, resolves also when it is dismissed, and rejects with 'shareFailed'. */
+/** Each `share` method opens the share sheet, resolves also when it is dismissed, and rejects with 'shareFailed'. */
 export function createSharing() {
     return {
+        deleteExports,
+
         shareText: (text) => runShareTask(() => Share.share({ message: text })),
 
         shareCalendar: ({ fileName, content }) =>

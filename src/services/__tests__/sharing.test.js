@@ -58,6 +58,14 @@ test('deletes the previous export', async () => {
     expect(new Directory(Paths.cache, 'exports').list().map(({ name }) => name)).toEqual(['april.ics']);
 });
 
+test('deleteExports deletes the last export', async () => {
+    await sharing.shareCalendar({ fileName: 'march.ics', content: '' });
+
+    sharing.deleteExports();
+
+    expect(new Directory(Paths.cache, 'exports').exists).toBe(false);
+});
+
 test('rejects with shareFailed when printing fails', async () => {
     printToFileAsync.mockRejectedValue(new Error('ENOSPC'));
 

@@ -93,3 +93,11 @@ test('reports a server failure and stays signed in', async () => {
     expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Delete my account')).toBeEnabled();
 });
+
+test('deletes the exported files from the phone', async () => {
+    const app = await openDeleteAccount();
+
+    await confirmDeletion();
+
+    expect(app.services.sharing.calls).toEqual([['deleteExports', undefined]]);
+});
