@@ -144,6 +144,12 @@ describe('dates by shifts', () => {
 });
 
 describe('shift list', () => {
+    test('does not take the name ليلى for the label of a night', () => {
+        const roster = parseLines('الاسم|التاريخ|الوردية', 'ليلى|1/3|نهار');
+
+        expect(listShifts(roster)).toEqual(['ليلى 03-01 day']);
+    });
+
     test('reads the columns in any order', () => {
         const roster = parseLines('SHIFT|Notes|DATE|Intern name', 'Night|swap|2/3/2027|Mona', 'Off||3/3/2027|Mona');
 

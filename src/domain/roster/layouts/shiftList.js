@@ -34,7 +34,7 @@ function findColumns(section) {
     const [start, end, hours] = ['start', 'end', 'hours'].map((role) => roles.indexOf(role));
     const knownLabel = findBestColumn(
         section.rows,
-        (cell, index) => index !== date && index !== hours && isShiftLabel(cell),
+        (cell, index) => index !== date && index !== hours && roles[index] !== 'name' && isShiftLabel(cell),
     );
     const label = knownLabel === -1 ? roles.indexOf('shift') : knownLabel;
     const name = findNameColumn(section, (index) => ![date, weekday, label].includes(index));
