@@ -29,7 +29,11 @@ export default function ProfileScreen() {
     const save = useAction(
         form.handleSubmit(async (values) => {
             // A sync may have changed the other fields while the form was open.
-            const fields = pickChangedFields(values, initialProfile);
+            const changedAllowances = pickChangedFields(values.vacationAllowance, initialProfile.vacationAllowance);
+            const fields = {
+                ...pickChangedFields(values, initialProfile),
+                vacationAllowance: { ...profile.vacationAllowance, ...changedAllowances },
+            };
             const shouldRebuild = await offerRebuild({ ...profile, blocks }, { ...profile, ...fields });
             if (shouldRebuild === undefined) {
                 return;

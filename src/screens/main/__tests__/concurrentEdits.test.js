@@ -104,6 +104,18 @@ test('the Profile screen keeps an allowance from another phone', async () => {
     expect(app.listSyncedRecords('profiles')).toMatchObject([{ displayName: 'Salma H.', vacationAllowance }]);
 });
 
+test("the Profile screen keeps the other year's allowance from another phone", async () => {
+    const app = await renderApp();
+    await press('Settings');
+    await press(/^Salma Hassan/);
+    await typeText('Year 1 vacation days', '15');
+    await editRemotely(app, 'profiles', { vacationAllowance: { year1: 10, year2: 21 } });
+
+    await press('Save profile');
+
+    expect(app.listSyncedRecords('profiles')).toMatchObject([{ vacationAllowance: { year1: 15, year2: 21 } }]);
+});
+
 test("the shift times screen keeps another type's times from another phone", async () => {
     const night = { start: '21:00', end: '09:00' };
     const app = await renderApp();
