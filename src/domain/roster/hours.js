@@ -21,15 +21,15 @@ function isAfterNoonPeriod(period, hour) {
     return period === 'ليلا' ? hour >= 6 && hour < 12 : !/^[aص]/.test(period);
 }
 
-/** Returns the start and end hours on the 24-hour clock, or `null` when neither the text nor `type` decides them. */
-function resolveHours([, startText, , startPeriod, endText, , endPeriod], type) {
+/** Returns `null` without a `period`. */
+function readHourWithPeriod(hourText, period) {
+    const hour = Number(hourText);
+    return period ? toHourOfDay(hour, isAfterNoonPeriod(period, hour)) : null;
+}
+
+/** Returns the start and end hours on the 24-hour clock, or `null` when neither the digits nor `type` decide them. */
+function inferHours(startText, endText, type) {
     const [start, end] = [Number(startText), Number(endText)];
-    if (startPeriod && endPeriod) {
-        return [
-            toHourOfDay(start, isAfterNoonPeriod(startPeriod, start)),
-            toHourOfDay(end, isAfterNoonPeriod(endPeriod, end)),
-        ];
-    }
     if (start === 0 || start > 12 || end > 12) {
         return [start, end];
     }
@@ -41,6 +41,16 @@ function resolveHours([, startText, , startPeriod, endText, , endPeriod], type) 
     }
     // Zero-padded equal hours (08:00-08:00) are a 24-hour duty, while 8-8 could be a day or a night.
     return startText.startsWith('0') && startText === endText ? [start, end] : null;
+}
+
+/** Returns `null` also when the one period that is written contradicts the inferred hours, as in "Day 8pm-8". */
+function resolveHours([, startText, , startPeriod, endText, , endPeriod], type) {
+    const writtenHours = [readHourWithPeriod(startText, startPeriod), readHourWithPeriod(endText, endPeriod)];
+    if (startPeriod && endPeriod) {
+        return writtenHours;
+    }
+    const hours = inferHours(startText, endText, type);
+    return hours?.every((hour, index) => hour === (writtenHours[index] ?? hour)) ? hours : null;
 }
 
 /** Returns `normalizedText` without its first range of hours. */

@@ -11,6 +11,8 @@ const LABELS_BY_MEANING = {
 };
 // These words mean a duty of any type, so they add nothing to "Night shift" and leave "On call" undecided.
 const DUTY_WORDS = new Set(listWords('shift duty on call oncall نبطشية نبطشي نوبتجية نوباتجية وردية شيفت شفت'));
+// A cross beside a label may mean that the shift was given away.
+const CROSS_MARK_PATTERN = /[❌❎✖✗✘🚫⛔]/u;
 
 function listLabelWords(text) {
     return listWords(text).map(removeArticle);
@@ -38,6 +40,9 @@ function parseSingleLabel(label) {
     }
 
     const hours = parseHours(text, meaning);
+    if (CROSS_MARK_PATTERN.test(text)) {
+        return { label, type: null, hours, isRecognized: Boolean(meaning) };
+    }
     const typeOfHours = hours && getTypeOfHours(hours);
     if (meaning) {
         const isContradicted = hasHours && (!hours || (meaning === 'night') !== (typeOfHours === 'night'));

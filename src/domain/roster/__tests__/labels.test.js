@@ -19,6 +19,8 @@ test.each([
     ['نبطشية من ٨ ص إلى ٢ م', 'dayWork', '08:00', '14:00'],
     ['نبطشية (8 م 8 ص)', 'night', '20:00', '08:00'],
     ['Night 10-8', 'night', '22:00', '08:00'],
+    ['Night 8pm-8', 'night', '20:00', '08:00'],
+    ['Morning 8-2pm', 'dayWork', '08:00', '14:00'],
     ['Morning 8:30-2', 'dayWork', '08:30', '14:00'],
     ['نبطشية من ٨ م إلى ١٢ ليلاً', 'night', '20:00', '00:00'],
     ['نبطشية من ١٠ ليلاً إلى ٢ ليلاً', 'night', '22:00', '02:00'],
@@ -32,6 +34,14 @@ test.each([
 
 test('leaves "On call 8-8" undecided', () => {
     expect(parseLabels('On call 8-8')).toMatchObject([{ type: null, hours: null }]);
+});
+
+test.each(['Day 8pm-8', 'Night 8am-8', 'Night 8-8pm'])('leaves the contradiction "%s" undecided', (label) => {
+    expect(parseLabels(label)).toMatchObject([{ type: null, hours: null }]);
+});
+
+test.each(['Night ❌', '✗ Day', 'On call 8am-8pm 🚫'])('leaves the crossed-out "%s" undecided', (label) => {
+    expect(parseLabels(label)).toMatchObject([{ type: null }]);
 });
 
 test('reads two shifts in one cell', () => {
