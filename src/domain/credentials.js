@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
+import { toWesternDigits } from './digits';
+
 const MIN_PASSWORD_LENGTH = 8;
 
 export function normalizeEmail(email) {
-    return email.trim().toLowerCase();
+    return toWesternDigits(email).trim().toLowerCase();
 }
 
 const emailSchema = z.string().transform(normalizeEmail).pipe(z.email('errors.invalidEmail'));
