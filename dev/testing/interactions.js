@@ -34,6 +34,13 @@ export async function press(name, role) {
     await advanceTime();
 }
 
+/** Presses `firstName`, and 150 ms later `secondName`, the control that is then under the finger. */
+export async function doubleTap(firstName, secondName) {
+    await pressElement(getControl(firstName));
+    await advanceTime(150);
+    await press(secondName);
+}
+
 /** Presses each of `dates` on the month grid, which must be showing them. */
 export async function pressDays(...dates) {
     for (const date of dates) {

@@ -25,8 +25,8 @@ export function useClockInCommands() {
         toast.show(t(`attendance.loggedToast.${clockIn.slot}`, { time: getClockInTime(clockIn) }), { undo });
     }
 
-    async function logNow(slot) {
-        reportLogged(await logClockInNow(userStore, slot));
+    async function logNow(slot, date) {
+        reportLogged(await logClockInNow(userStore, slot, date));
     }
 
     async function logAtTime({ date, slot, time }) {
@@ -69,7 +69,11 @@ export function useClockInCommands() {
 
     async function chooseCommand(clockIn, { commandNames, ...dialogProps }) {
         const commands = {
-            replace: { icon: RefreshCw, title: t('attendance.replaceWithNow'), run: () => logNow(clockIn.slot) },
+            replace: {
+                icon: RefreshCw,
+                title: t('attendance.replaceWithNow'),
+                run: () => logNow(clockIn.slot, clockIn.date),
+            },
             edit: { icon: Clock, title: t('attendance.editTime'), run: () => editTime(clockIn) },
             delete: { icon: Trash, title: t('attendance.delete'), color: 'danger', run: () => deleteWithUndo(clockIn) },
         };

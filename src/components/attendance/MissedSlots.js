@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getSlotKey } from '../../domain/attendance';
 import { useAction } from '../../hooks/useAction';
 import { useClockInCommands } from '../../hooks/useClockInCommands';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatDate, joinList } from '../../i18n/format';
@@ -16,7 +17,7 @@ import { SLOT_ICONS } from './slotIcons';
 const COLLAPSED_ROW_COUNT = 2;
 
 /** The button logs the slot at the shift's own time, and the rest of the row asks for the time. */
-function MissedSlotRow({ missedSlot }) {
+function MissedSlotRow({ missedSlot, runOnce }) {
     const commands = useClockInCommands();
     const isLargeText = useIsLargeText();
     const { run } = useAction((command) => command(missedSlot));
@@ -45,7 +46,7 @@ function MissedSlotRow({ missedSlot }) {
                 marginBottom={isLargeText ? 'm' : 'none'}
                 label={buttonLabel}
                 accessibilityLabel={joinList([buttonLabel, title, date])}
-                onPress={() => run(commands.logAtTime)}
+                onPress={() => runOnce(() => run(commands.logAtTime))}
             />
         </Box>
     );
@@ -53,6 +54,8 @@ function MissedSlotRow({ missedSlot }) {
 
 export default function MissedSlots({ missedSlots }) {
     const [isExpanded, setIsExpanded] = useState(false);
+    // The rows share one guard, because the next row takes the position of a logged one.
+    const runOnce = useDoubleTapGuard();
     if (missedSlots.length === 0) {
         return null;
     }
@@ -63,7 +66,7 @@ export default function MissedSlots({ missedSlots }) {
             <SectionLabel title={t('attendance.missed')} />
             <RowGroup>
                 {(isExpanded ? missedSlots : missedSlots.slice(0, COLLAPSED_ROW_COUNT)).map((missedSlot) => (
-                    <MissedSlotRow key={getSlotKey(missedSlot)} missedSlot={missedSlot} />
+                    <MissedSlotRow key={getSlotKey(missedSlot)} missedSlot={missedSlot} runOnce={runOnce} />
                 ))}
                 {count > COLLAPSED_ROW_COUNT && (
                     <Button

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { findOverlappingShift, getShiftStatus, isActiveShift, isShiftInProgress } from '../../domain/shifts';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useClock';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useShiftCommands } from '../../hooks/useShiftCommands';
 import { t } from '../../i18n';
 import { formatDepartment, formatShiftType, formatTimeRange, isolateText, joinDetails } from '../../i18n/format';
@@ -37,6 +38,7 @@ function StatusBadge({ shift }) {
 export default function ShiftCard({ shift, nearbyShifts, onEditPress }) {
     const commands = useShiftCommands(shift);
     const { run } = useAction((command) => command());
+    const runOnce = useDoubleTapGuard();
     const isActive = isActiveShift(shift);
     const overlappingShift = findOverlappingShift(shift, nearbyShifts);
     const subtitle = joinDetails(
@@ -81,7 +83,9 @@ export default function ShiftCard({ shift, nearbyShifts, onEditPress }) {
                         {...ACTION_PROPS}
                         icon={isActive ? Ban : RotateCcw}
                         label={t(isActive ? 'shifts.cancelShift' : 'shifts.restoreShift')}
-                        onPress={() => run(isActive ? commands.cancelWithUndo : commands.restoreWithUndo)}
+                        onPress={() =>
+                            runOnce(() => run(isActive ? commands.cancelWithUndo : commands.restoreWithUndo))
+                        }
                     />
                     <Button
                         {...ACTION_PROPS}

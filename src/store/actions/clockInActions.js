@@ -5,10 +5,9 @@ function saveClockIn(userStore, record) {
     return userStore.saveRecords([{ collection: 'clockIns', record }]);
 }
 
-/** Logs today's `slot` at the current time. The id derives from the date and slot, so this replaces an earlier log. */
-export function logClockInNow(userStore, slot) {
-    const now = new Date();
-    return saveClockIn(userStore, { date: toDateKey(now), slot, loggedAt: now.getTime(), manual: false });
+/** Logs `slot` of `date` at the current time. The id derives from both, so this replaces an earlier log. */
+export function logClockInNow(userStore, slot, date = toDateKey(new Date())) {
+    return saveClockIn(userStore, { date, slot, loggedAt: Date.now(), manual: false });
 }
 
 /** Logs or replaces a slot at an entered `time`. Rejects with the AppError 'futureClockIn' if it has not passed. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildClockIn, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
-import { advanceTime, openTab, pickValue, press } from '../../../../dev/testing/interactions';
+import { advanceTime, doubleTap, openTab, pickValue, press } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { toLocalDate } from '../../../domain/dates';
 
@@ -51,6 +51,17 @@ describe("today's card", () => {
 
         expect(screen.getByLabelText('Morning · 12:00, Today')).toBeOnTheScreen();
         expect(app.listSyncedRecords('clockIns')).toMatchObject([{ slot: 'morning', manual: false }]);
+    });
+
+    test('replaces the same clock-in when midnight passes during the question', async () => {
+        const now = toLocalDate('2027-03-10', '23:59');
+        const app = await openAttendance({ now, clockIns: [buildClockIn({ slot: 'evening', time: '20:05' })] });
+        await press(/^Log evening clock-in/);
+        await advanceTime(60_000);
+
+        await press('Replace with the time now');
+
+        expect(app.listSyncedRecords('clockIns')).toMatchObject([{ date: '2027-03-10', slot: 'evening' }]);
     });
 
     test('keeps the clock-in when the replacement is declined', async () => {
@@ -182,6 +193,14 @@ describe('missed slots', () => {
         expect(app.listSyncedRecords('clockIns')).toMatchObject([
             { slot: 'evening', loggedAt: getInstant('14:00', '2027-03-08'), manual: true },
         ]);
+    });
+
+    test('logs one slot on a double tap', async () => {
+        const app = await openAttendance({ shifts });
+
+        await doubleTap('Log 14:00, Evening, Mon 8 Mar', 'Log 08:00, Morning, Mon 8 Mar');
+
+        expect(app.listSyncedRecords('clockIns')).toMatchObject([{ slot: 'evening' }]);
     });
 
     test('logs a slot at a chosen time', async () => {

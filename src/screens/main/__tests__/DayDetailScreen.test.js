@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShift, buildVacationDay } from '../../../../dev/testing/factories';
-import { press } from '../../../../dev/testing/interactions';
+import { doubleTap, press } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function openFriday(options) {
@@ -50,6 +50,14 @@ test('lists a cancelled shift with the word "Cancelled"', async () => {
     await press('Cancel shift');
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    expect(app.listSyncedRecords('shifts')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('keeps a shift cancelled after a double tap', async () => {
+    const app = await openFriday({ shifts: [buildFridayShift()] });
+
+    await doubleTap('Cancel shift', 'Restore shift');
+
     expect(app.listSyncedRecords('shifts')).toMatchObject([{ status: 'cancelled' }]);
 });
 
