@@ -132,6 +132,18 @@ describe('dates by shifts', () => {
         expect(roster.unparsedRows).toEqual([{ text: 'Ali', name: null, reason: 'missingDate' }]);
     });
 
+    test('reads names under headers that contain the word "shift" when one is ليلى', () => {
+        const roster = parseLines('التاريخ|نبطشية نهار|نبطشية ليل', '1/3|ليلى|علي', '2/3|منى|هدى');
+
+        expect(listShifts(roster)).toEqual(['ليلى 03-01 day', 'علي 03-01 night', 'منى 03-02 day', 'هدى 03-02 night']);
+    });
+
+    test('reads names under headers that contain the word "shift" beside a column of doctors', () => {
+        const roster = parseLines('Date|Day shift|Night shift|Senior doctor', '1/3|Mona|Ali|Hany');
+
+        expect(listShifts(roster)).toEqual(['Mona 03-01 day', 'Ali 03-01 night', 'Hany 03-01 null']);
+    });
+
     test('reads names under a header that contains the word "shift"', () => {
         expect(listShifts(parseLines('Date|Night shift', '1/3|Mona'))).toEqual(['Mona 03-01 night']);
     });

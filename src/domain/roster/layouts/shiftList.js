@@ -1,6 +1,6 @@
 // A row per shift, with columns for the date, the shift and optionally the name and the hours.
 import { parseDateCell, parseDateCells } from '../dateParts';
-import { isShiftLabel } from '../labels';
+import { isShiftLabel, parseLabels } from '../labels';
 import { splitNames } from '../names';
 import {
     countMatches,
@@ -14,11 +14,17 @@ import {
 } from '../table';
 import { hasLetter } from '../text';
 
+/** The cells under "Night shift" are names. "Day" alone may head a column of weekdays. */
+function isShiftTypeHeading(cell) {
+    const shifts = parseLabels(cell);
+    return shifts.length === 1 && shifts[0].type !== null && getHeaderRole(cell) !== 'day';
+}
+
 function isHeader(row) {
     const roles = row.map(getHeaderRole);
     const hasDate = roles.includes('date') || roles.includes('day');
     const hasShift = roles.includes('shift') || (roles.includes('start') && roles.includes('end'));
-    return hasDate && hasShift && !row.some(parseDateCell);
+    return hasDate && hasShift && !row.some(parseDateCell) && !row.some(isShiftTypeHeading);
 }
 
 /** "Salma Hassan, Omar Farid" is two people, while "Hassan, Salma" is one. */
@@ -38,7 +44,7 @@ function findColumns(section) {
     );
     const label = knownLabel === -1 ? roles.indexOf('shift') : knownLabel;
     const name = findNameColumn(section, (index) => ![date, weekday, label].includes(index));
-    // Under "Date, Night shift" the cells are names, which is the dates-by-shifts layout.
+    // Under "Date, Duty" the cells are names, which is the dates-by-shifts layout.
     const hasLabels = knownLabel !== -1 || roles.includes('name') || start !== -1;
     return hasLabels && date !== -1 ? { date, weekday, label, name, start, end, hours } : null;
 }
