@@ -116,6 +116,26 @@ export function splitSections(rows, isHeader, monthKey) {
     return sections;
 }
 
+/** Returns one section for each table of `section` that repeats the first one's headings beside it. */
+export function splitAdjacentTables(section) {
+    const { titleRows, header, rows } = section;
+    const dateHeading = header[findDateColumn(section)];
+    const dateIndexes = [...header.keys()].filter(
+        (index) => dateHeading && header[index] === dateHeading && rows.some((row) => parseDateCell(row[index] ?? '')),
+    );
+    const firstIndex = header.findIndex(Boolean);
+    const startIndexes = dateIndexes
+        .map((dateIndex) => firstIndex + dateIndex - dateIndexes[0])
+        .filter((startIndex) => header[startIndex] === header[firstIndex]);
+    if (startIndexes.length < 2) {
+        return [section];
+    }
+    return startIndexes.map((startIndex, tableIndex) => {
+        const sliceRow = (row) => row.slice(startIndex, startIndexes[tableIndex + 1]);
+        return { titleRows, header: sliceRow(header), rows: rows.map(sliceRow).filter((row) => row.some(Boolean)) };
+    });
+}
+
 /** Returns the row of weekday names directly below or above the section's header, or `undefined`. */
 export function findWeekdayRow({ titleRows, rows }) {
     return [rows[0], titleRows.at(-1)].find((row) => row && isWeekdayRow(row));

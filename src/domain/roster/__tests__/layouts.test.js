@@ -114,6 +114,12 @@ describe('dates by shifts', () => {
         expect(roster.unparsedRows).toMatchObject([{ name: 'Mona', reason: 'weekdayMismatch' }]);
     });
 
+    test('gives tables that are side by side their own dates', () => {
+        const roster = parseLines('Date|Day|Night||Date|Day|Night', '1/3|Mona|||16/3||Mona', '2/3||Ali');
+
+        expect(listShifts(roster)).toEqual(['Mona 03-01 day', 'Ali 03-02 night', 'Mona 03-16 night']);
+    });
+
     test('reads headers that are only hours', () => {
         const roster = parseLines('Date|8-14|8-20|20-8', '1/3|Mona|Ali|Hoda');
 
@@ -166,6 +172,12 @@ describe('shift list', () => {
         const roster = parseLines('SHIFT|Notes|DATE|Intern name', 'Night|swap|2/3/2027|Mona', 'Off||3/3/2027|Mona');
 
         expect(listShifts(roster)).toEqual(['Mona 03-02 night']);
+    });
+
+    test('reads lists that are side by side', () => {
+        const roster = parseLines('Name|Date|Shift|Name|Date|Shift', 'Mona|1/3|D|Ali|16/3|N');
+
+        expect(listShifts(roster)).toEqual(['Mona 03-01 day', 'Ali 03-16 night']);
     });
 
     test('gives a null name when there is no name column', () => {

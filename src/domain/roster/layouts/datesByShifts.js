@@ -3,7 +3,14 @@ import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
 import { hasMostlyLabels, splitNames } from '../names';
 import { addMonthOffsets } from '../resolveDates';
-import { findDateColumn, findWeekdayColumn, formatRow, getHeaderRole, splitSections } from '../table';
+import {
+    findDateColumn,
+    findWeekdayColumn,
+    formatRow,
+    getHeaderRole,
+    splitAdjacentTables,
+    splitSections,
+} from '../table';
 import { hasLetter } from '../text';
 
 function isHeader(row) {
@@ -81,8 +88,10 @@ function readAssignments(section) {
 }
 
 export function readDatesByShifts(rows, monthKey) {
-    return splitSections(rows, isHeader, monthKey).map((section) => ({
-        titleRows: section.titleRows,
-        assignments: readAssignments(section),
-    }));
+    return splitSections(rows, isHeader, monthKey)
+        .flatMap(splitAdjacentTables)
+        .map((section) => ({
+            titleRows: section.titleRows,
+            assignments: readAssignments(section),
+        }));
 }

@@ -10,6 +10,7 @@ import {
     findWeekdayColumn,
     formatRow,
     getHeaderRole,
+    splitAdjacentTables,
     splitSections,
 } from '../table';
 import { hasLetter } from '../text';
@@ -88,7 +89,7 @@ function readSections(sections) {
 }
 
 export function readShiftList(rows, monthKey) {
-    return readSections(splitSections(rows, isHeader, monthKey));
+    return readSections(splitSections(rows, isHeader, monthKey).flatMap(splitAdjacentTables));
 }
 
 export function readHeaderlessShiftList(rows) {
