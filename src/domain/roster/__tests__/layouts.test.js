@@ -32,6 +32,20 @@ describe('people by days', () => {
         expect(listShifts(roster).slice(0, 2)).toEqual(['Mona 03-01 day', 'Ali 03-02 night']);
     });
 
+    test.each(['Mona|8-2|8-2|8-2|8-2', 'Mona|8-20|20-8|8-20|8-14', 'Dr Mona|8-2|8-8||', 'Total|3|2|3|2'])(
+        'does not take the row "%s" for a header',
+        (line) => {
+            expect(listShifts(parseLines('Name|1|2|3|4', line, 'Ali|D|||'))).toContain('Ali 03-01 day');
+        },
+    );
+
+    test('reads a header that repeats each date', () => {
+        expect(listShifts(parseLines('Name|1/3|1/3|2/3|2/3', 'Mona|D|||N'))).toEqual([
+            'Mona 03-01 day',
+            'Mona 03-02 night',
+        ]);
+    });
+
     test('reads columns in reverse order', () => {
         expect(listShifts(parseLines('٣|٢|١|الاسم', 'سهر|راحة||منى'))).toEqual(['منى 03-03 night']);
     });

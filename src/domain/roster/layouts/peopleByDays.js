@@ -1,28 +1,40 @@
 // A row per person and a column per day, with labels in the cells. Rows headed by a shift hold names instead.
 import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
-import { hasMostlyLabels, splitNames } from '../names';
+import { hasMostlyLabels, removeTitles, splitNames } from '../names';
 import { addMonthOffsets } from '../resolveDates';
-import { countMatches, findNameColumn, findWeekdayRow, formatRow, getHeaderRole, splitSections } from '../table';
+import { findNameColumn, findWeekdayRow, formatRow, getHeaderRole, splitSections } from '../table';
 import { hasLetter } from '../text';
 
 const MIN_STEP_RATIO = 0.6;
 
-function isNextOnAxis(dateParts, previousParts) {
-    const isConsecutive = Math.abs(dateParts.day - previousParts.day) === 1;
-    // In a month-first date, `day` holds the month.
-    const isSameMonth = dateParts.month === previousParts.month || dateParts.day === previousParts.day;
-    return isConsecutive || (dateParts.month !== null && isSameMonth);
+/** Returns 1 when `dateParts` follows `previousParts` on a date axis, -1 when it precedes them, and otherwise 0. */
+function getStepDirection(dateParts, previousParts) {
+    const dayStep = dateParts.day - previousParts.day;
+    if (dayStep === 0) {
+        // In a month-first date, `month` holds the day.
+        return Math.sign(dateParts.month - previousParts.month);
+    }
+    const isSameMonth = dateParts.month !== null && dateParts.month === previousParts.month;
+    return Math.abs(dayStep) === 1 || isSameMonth ? Math.sign(dayStep) : 0;
 }
 
-/** The dates must mostly follow each other, which tells a header from a row of totals or of hours. */
+function isSameDate(dateParts, otherParts) {
+    return dateParts.day === otherParts?.day && dateParts.month === otherParts.month;
+}
+
+/** The dates must mostly follow each other in one direction, which tells a header from a row of totals or of hours. */
 function isHeader(row) {
-    const dates = row.map(parseDateCell).filter(Boolean);
-    if (dates.length < (row.some((cell) => getHeaderRole(cell) === 'name') ? 2 : 3)) {
+    const writtenDates = row.map(parseDateCell).filter(Boolean);
+    const dates = writtenDates.filter((dateParts, index) => !isSameDate(dateParts, writtenDates[index - 1]));
+    const isNameHeading = (cell) => getHeaderRole(cell) === 'name' && getHeaderRole(removeTitles(cell)) === 'name';
+    if (dates.length < (row.some(isNameHeading) ? 2 : 3)) {
         return false;
     }
-    const stepCount = countMatches(dates.slice(1), (dateParts, index) => isNextOnAxis(dateParts, dates[index]));
-    return stepCount >= (dates.length - 1) * MIN_STEP_RATIO;
+    const netStepCount = dates
+        .slice(1)
+        .reduce((sum, dateParts, index) => sum + getStepDirection(dateParts, dates[index]), 0);
+    return Math.abs(netStepCount) >= (dates.length - 1) * MIN_STEP_RATIO;
 }
 
 function readRow(row, { header, dates, nameIndex, isSinglePerson }) {
