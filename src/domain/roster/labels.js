@@ -52,13 +52,22 @@ function parseSingleLabel(label) {
     return { label, type: isAnyDuty ? typeOfHours : null, hours, isRecognized: isAnyDuty };
 }
 
+/** In "Night, 9pm-9am" the hours belong to the label beside them and are not a second shift. */
+function hasDetachedHours(parts) {
+    const isOnlyHours = ({ label }) => listWords(removeHours(normalizeText(label))).length === 0;
+    return parts.some((part) => !part.hours) && parts.some(isOnlyHours);
+}
+
 /**
  * Returns the shifts that a cell's `text` names as `[{ label, type, hours }]`: none for a day off and two for "D+N".
  * `type` is `null` when the label is unknown or contradicts its hours; `hours` is `null` unless they are written.
  */
 export function parseLabels(text) {
     const parts = text.split(/[+&/,،\n]/).map((part) => parseSingleLabel(part.trim()));
-    const shifts = parts.length === 1 || parts.every((part) => part.type) ? parts : [parseSingleLabel(text)];
+    const shifts =
+        parts.length === 1 || (parts.every((part) => part.type) && !hasDetachedHours(parts))
+            ? parts
+            : [parseSingleLabel(text)];
     return shifts.filter((shift) => !shift.isOff).map(({ label, type, hours }) => ({ label, type, hours }));
 }
 

@@ -44,6 +44,14 @@ test.each(['Night ❌', '✗ Day', 'On call 8am-8pm 🚫'])('leaves the crossed-
     expect(parseLabels(label)).toMatchObject([{ type: null }]);
 });
 
+test.each(['Night\n9pm-9am', 'Night, 9pm-9am', '21:00-09:00 / Night'])('reads "%s" as one shift', (label) => {
+    expect(parseLabels(label)).toMatchObject([{ type: 'night', hours: { start: '21:00', end: '09:00' } }]);
+});
+
+test.each(['8am-2pm + 8pm-8am', 'DW + Night 8pm-8am'])('reads "%s" as two shifts', (label) => {
+    expect(parseLabels(label)).toMatchObject([{ type: 'dayWork' }, { type: 'night' }]);
+});
+
 test('reads two shifts in one cell', () => {
     expect(parseLabels('DW + N')).toMatchObject([{ type: 'dayWork' }, { type: 'night' }]);
 });
