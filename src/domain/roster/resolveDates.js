@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import { addMonthsToMonthKey, getMonthKey, toLocalDate } from '../dates';
 import { parseMonthName } from './calendarWords';
-import { listWords } from './text';
+import { listWords, normalizeText } from './text';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
@@ -10,6 +10,12 @@ const MAX_YEAR = 2099;
 const MIN_ROLLOVER_DAYS = 20;
 // Two dates such as 1/2 and 1/3 are plausible in both orders.
 const MIN_MONTH_FIRST_DATE_COUNT = 3;
+// "شهر 4", "4/2027" and "2027/4". The last two must not be part of a full date.
+const MONTH_NUMBER_PATTERNS = [
+    /شهر ?\(?(0?[1-9]|1[0-2])(?!\d)/g,
+    /(?<![\d/.-] ?)\b(0?[1-9]|1[0-2]) ?[/-] ?20\d\d(?!\d)/g,
+    /\b20\d\d[/-](0?[1-9]|1[0-2])(?!\d| ?[/-] ?\d)/g,
+];
 
 function formatMonthKey(year, month) {
     return `${year}-${String(month).padStart(2, '0')}`;
@@ -95,10 +101,16 @@ export function addMonthOffsets(axis) {
     );
 }
 
+function listMonthNumbers(title) {
+    const text = normalizeText(title);
+    return MONTH_NUMBER_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)].map(([, month]) => Number(month)));
+}
+
 /** Returns the month that `title` names, or `null` when it names none or several. `monthKey` supplies the year. */
 export function findTitleMonth(title, monthKey) {
     const words = listWords(title);
-    const months = [...new Set(words.map(parseMonthName).filter(Boolean))];
+    const namedMonths = words.map(parseMonthName).filter(Boolean);
+    const months = [...new Set(namedMonths.length > 0 ? namedMonths : listMonthNumbers(title))];
     if (months.length !== 1) {
         return null;
     }

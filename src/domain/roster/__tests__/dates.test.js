@@ -81,6 +81,17 @@ describe('detectRosterMonth', () => {
         expect(detectMonth([['Interns, May 2028'], ...GRID], { fileName: 'june.csv' })).toBe('2028-05');
     });
 
+    test.each([
+        ['جدول نبطشيات شهر ٤', '2027-04'],
+        ['نبطشيات لشهر (4) 2028', '2028-04'],
+        ['Roster 04/2027', '2027-04'],
+        ['جدول ٢٠٢٧/٤', '2027-04'],
+        ['Printed 28/2/2027', '2027-03'],
+        ['دفعة 2026/2027', '2027-03'],
+    ])('reads the title "%s" as %s', (title, monthKey) => {
+        expect(detectMonth([[title], ...GRID])).toBe(monthKey);
+    });
+
     test('uses the sheet name', () => {
         expect(detectMonth(GRID, { name: 'ابريل' })).toBe('2027-04');
     });
