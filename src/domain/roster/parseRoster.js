@@ -20,7 +20,7 @@ function readSections(rows, monthKey) {
             return sections;
         }
     }
-    return readMessage(rows);
+    return readMessage(rows, monthKey);
 }
 
 function resolveSection({ assignments }, { monthKey, resolveName, resolveLabels }) {

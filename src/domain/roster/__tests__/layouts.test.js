@@ -242,6 +242,16 @@ describe('message', () => {
         expect(listShifts(parseLines('1/3 D, 2/3 N'))).toEqual(['null 03-01 day', 'null 03-02 night']);
     });
 
+    test('puts day numbers in the month of the heading above them', () => {
+        const roster = parseLines('March', '28 night', 'شهر ٤:', '2 night', '31/3 day');
+
+        expect(listShifts(roster)).toEqual(['null 03-28 night', 'null 04-02 night', 'null 03-31 day']);
+    });
+
+    test('does not take a sentence with "may" for a heading', () => {
+        expect(listShifts(parseLines('1 day', 'you may swap the next one', '2 night'))).toContain('null 03-02 night');
+    });
+
     test('keeps the spelling of an unknown label', () => {
         expect(parseLines('2/3 - Labour Ward').entries).toMatchObject([{ type: null, label: 'Labour Ward' }]);
     });

@@ -2,10 +2,12 @@
 import { extractDateParts } from '../dateParts';
 import { removeHours } from '../hours';
 import { isShiftLabel } from '../labels';
+import { findTitleMonth } from '../resolveDates';
 import { formatRow } from '../table';
 import { listWords, normalizeText } from '../text';
 
 const MAX_LINE_LENGTH = 300;
+const MAX_HEADING_WORD_COUNT = 4;
 // WhatsApp prefixes each copied or exported message with when it was sent and by whom. That date is not a shift.
 const SENDER_PATTERN = /^(?:\[[^\]]*:[^\]]*\]|[\d/.]+,? \d{1,2}:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
 const LIST_NUMBER_PATTERN = /^\d{1,2}[.)-] (?=.*\d)/;
@@ -56,11 +58,31 @@ function readLine(line) {
     return shifts.every((shift) => shift.dateParts) ? shifts : [readShift(line)];
 }
 
-export function readMessage(rows) {
+/** A heading between the shifts, such as "April:", gives its month to the day numbers below it. */
+function applyMonthHeadings(assignments, monthKey) {
+    let headingMonthKey = null;
+    return assignments.map((assignment) => {
+        const { text, reason, dateParts } = assignment;
+        if (reason === 'missingDate' && listWords(text).length <= MAX_HEADING_WORD_COUNT) {
+            headingMonthKey = findTitleMonth(text, monthKey) ?? headingMonthKey;
+        }
+        if (!headingMonthKey || dateParts?.month !== null) {
+            return assignment;
+        }
+        const [year, month] = headingMonthKey.split('-').map(Number);
+        return { ...assignment, dateParts: { ...dateParts, month, year } };
+    });
+}
+
+export function readMessage(rows, monthKey) {
     const assignments = rows
         .flatMap((row) => formatRow(row).split('\n'))
         .flatMap((line) => readLine(line.replace(SENDER_PATTERN, '')));
-    const firstShiftIndex = assignments.findIndex((assignment) => assignment.dateParts);
-    const titleRows = assignments.slice(0, Math.max(firstShiftIndex, 0)).map(({ text }) => [text]);
-    return [{ titleRows, assignments }];
+    const firstShiftIndex = Math.max(
+        assignments.findIndex((assignment) => assignment.dateParts),
+        0,
+    );
+    const titleLines = assignments.slice(0, firstShiftIndex);
+    const bodyLines = applyMonthHeadings(assignments.slice(firstShiftIndex), monthKey);
+    return [{ titleRows: titleLines.map(({ text }) => [text]), assignments: [...titleLines, ...bodyLines] }];
 }
