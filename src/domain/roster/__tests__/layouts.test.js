@@ -230,6 +230,8 @@ describe('message', () => {
         '• *Tue 2 Mar* - Night 🌙',
         '3. Tue 2/3 N',
         'Tuesday (2/3), night shift',
+        '2-3 night',
+        'Night 2-3-2027',
         'Tue 2 N',
         '2 - N',
         'يوم التلات ٢/٣ نايت',
@@ -259,6 +261,9 @@ describe('message', () => {
     test.each([
         ['thanks everyone', 'missingDate'],
         ['3 interns are away', 'missingDate'],
+        ['Night 8-8', 'missingDate'],
+        ['• صباحي من ٨-٢', 'missingDate'],
+        ['2. Day: 9-9', 'missingDate'],
         ['2/3', 'missingLabel'],
         ['2-4 March night', 'severalDates'],
         ['2/3 - 4/3 night', 'severalDates'],

@@ -1,7 +1,7 @@
 // One person's shifts in a chat message: a date and a label on each line.
 import { extractDateParts } from '../dateParts';
 import { removeHours } from '../hours';
-import { isShiftLabel } from '../labels';
+import { isShiftLabel, parseLabels } from '../labels';
 import { findTitleMonth } from '../resolveDates';
 import { formatRow } from '../table';
 import { listWords, normalizeText } from '../text';
@@ -30,9 +30,19 @@ function extractLineDate(line) {
     return isComplete ? withoutListNumber : extractDateParts(line);
 }
 
+/** In "Night 8-8" the numbers after the label may be its hours, so they are not taken for 8 August. */
+function isLabelWithHours(line) {
+    const text = trimPunctuation(normalizeText(line).replace(LIST_NUMBER_PATTERN, ''));
+    if (/^\d/.test(text) || removeHours(text) === text) {
+        return false;
+    }
+    const [shift] = parseLabels(text);
+    return Boolean(shift?.type && shift.hours) && !extractDateParts(removeHours(text));
+}
+
 function readShift(text) {
     const extracted = extractLineDate(text);
-    if (!extracted) {
+    if (!extracted || isLabelWithHours(text)) {
         return { text, reason: 'missingDate' };
     }
     const { dateParts } = extracted;
