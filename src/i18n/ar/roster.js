@@ -49,6 +49,7 @@ export const roster = {
         missingName: 'لا يوجد اسم في هذا الصف.',
         missingLabel: 'تاريخ بدون وردية.',
         severalDates: 'أكثر من تاريخ أو رقم. اكتب كل وردية في سطر.',
+        struckThrough: 'مشطوب في الرسالة.',
         impossibleDate: 'هذا التاريخ غير موجود.',
         weekdayMismatch: 'اليوم لا يطابق التاريخ: {{date}} يوافق {{weekday}}.',
     },

@@ -264,6 +264,8 @@ describe('message', () => {
         ['Night 8-8', 'missingDate'],
         ['• صباحي من ٨-٢', 'missingDate'],
         ['2. Day: 9-9', 'missingDate'],
+        ['~2/3 night~', 'struckThrough'],
+        ['2/3 ~night~', 'struckThrough'],
         ['2/3', 'missingLabel'],
         ['2-4 March night', 'severalDates'],
         ['2/3 - 4/3 night', 'severalDates'],

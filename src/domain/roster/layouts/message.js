@@ -10,6 +10,8 @@ const MAX_LINE_LENGTH = 300;
 const MAX_HEADING_WORD_COUNT = 4;
 // WhatsApp prefixes each copied or exported message with when it was sent and by whom. That date is not a shift.
 const SENDER_PATTERN = /^(?:\[[^\]]*:[^\]]*\]|[\d/.]+,? \d{1,2}:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i;
+// WhatsApp copies struck-through text as ~text~.
+const STRIKE_THROUGH_PATTERN = /~\S(?:[^~]*\S)?~/;
 const LIST_NUMBER_PATTERN = /^\d{1,2}[.)-] (?=.*\d)/;
 
 function trimPunctuation(text) {
@@ -44,6 +46,9 @@ function readShift(text) {
     const extracted = extractLineDate(text);
     if (!extracted || isLabelWithHours(text)) {
         return { text, reason: 'missingDate' };
+    }
+    if (STRIKE_THROUGH_PATTERN.test(text)) {
+        return { text, reason: 'struckThrough' };
     }
     const { dateParts } = extracted;
     const label = trimPunctuation(extracted.remainder.replace(/\( *\)/g, ' ').replace(/ +/g, ' '));
