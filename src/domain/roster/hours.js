@@ -7,6 +7,8 @@ const SEPARATOR = '(?: ?(?:-|to|till|until|الي|حتي|ل) ?|(?<=[mصم]) )';
 const RANGE_PATTERN = new RegExp(`(?:from |من )?(?<!\\d)${CLOCK}${SEPARATOR}${CLOCK}(?!\\d)`);
 
 const MAX_DAY_WORK_HOURS = 8;
+// "Day 8-9" ends at 21:00, because a Day lasts longer than this.
+const MIN_DAY_HOURS = 2;
 
 function formatTime(hour, minutes = '00') {
     return `${String(hour % 24).padStart(2, '0')}:${minutes}`;
@@ -37,7 +39,8 @@ function inferHours(startText, endText, type) {
         return start === 12 ? null : [toHourOfDay(start, true), toHourOfDay(end, false)];
     }
     if (type) {
-        return start < 6 ? null : [start, toHourOfDay(end, end <= start || end === 12)];
+        const minHours = type === 'day' ? MIN_DAY_HOURS : 0;
+        return start < 6 ? null : [start, toHourOfDay(end, end - start <= minHours || end === 12)];
     }
     // Zero-padded equal hours (08:00-08:00) are a 24-hour duty, while 8-8 could be a day or a night.
     return startText.startsWith('0') && startText === endText ? [start, end] : null;
