@@ -27,9 +27,10 @@ export function hasMostlyLabels(cells) {
     return dutyCells.filter(isShiftLabel).length * 2 > dutyCells.length;
 }
 
-/** Returns the names in a cell that lists several people. */
+/** Returns the names in a cell that lists several people. A title starts a new name. */
 export function splitNames(cell) {
-    return removeTitles(cell)
+    return cell
+        .replace(TITLE_PATTERN, ',')
         .split(SEPARATOR_PATTERN)
         .map((name) => name.trim())
         .filter(isName);
@@ -49,7 +50,8 @@ function isAbbreviationOf(shortWords, fullWords) {
             word.length === 1 ? fullWord.startsWith(word) : fullWord === word || fullWord === `و${word}`,
         );
     // In an Egyptian name the later words are the father's and grandfather's, so "Hassan" is not "Salma Hassan".
-    const isOtherFirstName = shortWords.length === 1 && shortWords[0] !== fullWords[0];
+    const isOtherFirstName =
+        shortWords.length === 1 && shortWords[0] !== fullWords[0] && !fullWords.includes(`و${shortWords[0]}`);
     return !isOtherFirstName && shortWords.every(matchesWord);
 }
 

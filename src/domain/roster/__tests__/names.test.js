@@ -19,6 +19,14 @@ test('splits a cell at separators but not inside a name or a title', () => {
     expect(splitNames('د/ وليد عمر و هدى / Nour El-Din, Ali')).toEqual(['وليد عمر', 'هدى', 'Nour El-Din', 'Ali']);
 });
 
+test('splits a cell before each title', () => {
+    expect(splitNames('د. منى د. علي Dr Hoda')).toEqual(['منى', 'علي', 'Hoda']);
+});
+
+test('lists a cell as similar to the first name that follows its attached Arabic "and"', () => {
+    expect(listSimilarNames(['منى وعلي'], 'علي')).toEqual(['منى وعلي']);
+});
+
 test('does not take a day-off label for a name', () => {
     expect(splitNames('off')).toEqual([]);
 });
