@@ -11,8 +11,8 @@ const LABELS_BY_MEANING = {
 };
 // These words mean a duty of any type, so they add nothing to "Night shift" and leave "On call" undecided.
 const DUTY_WORDS = new Set(listWords('shift duty on call oncall نبطشية نبطشي نوبتجية نوباتجية وردية شيفت شفت'));
-// A cross beside a label may mean that the shift was given away.
-const CROSS_MARK_PATTERN = /[❌❎✖✗✘🚫⛔]/u;
+// A cross beside a label or a name may mean that the shift was given away.
+export const CROSS_MARK_PATTERN = /[❌❎✖✗✘🚫⛔]/u;
 
 function listLabelWords(text) {
     return listWords(text).map(removeArticle);

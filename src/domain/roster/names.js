@@ -1,4 +1,4 @@
-import { isShiftLabel, parseLabels } from './labels';
+import { CROSS_MARK_PATTERN, isShiftLabel, parseLabels } from './labels';
 import { memoize } from './memoize';
 import { cleanText, hasLetter, listWords } from './text';
 
@@ -15,7 +15,8 @@ function listNameWords(name) {
 
 /** Spellings that differ by case, spaces, punctuation, a title or Arabic letter variants have the same key. */
 export function getNameKey(name) {
-    return listNameWords(name).join('');
+    const key = listNameWords(name).join('');
+    return CROSS_MARK_PATTERN.test(name) ? `${key} crossed out` : key;
 }
 
 /** A cell of names may say "off" or "X" where nobody is on duty. */

@@ -116,6 +116,12 @@ describe('dates by shifts', () => {
         ]);
     });
 
+    test('keeps a crossed-out name apart from its person', () => {
+        const roster = parseLines('Date|Night', '1/3|Mona ❌', '2/3|Mona');
+
+        expect(listShifts(roster)).toEqual(['Mona ❌ 03-01 night', 'Mona 03-02 night']);
+    });
+
     test('tells a weekday column headed "Day" from the Day shift', () => {
         const roster = parseLines('Day|Date|Day|Night|Notes', 'Mon|1|Mona|Ali|Holiday');
 
