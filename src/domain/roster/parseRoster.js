@@ -106,5 +106,8 @@ export function detectRosterMonth({ name, rows }, { fileName, monthKey }) {
         findTitleMonth(fileName ?? '', monthKey);
     const candidates = namedMonthKey ? [namedMonthKey] : [monthKey, addMonthsToMonthKey(monthKey, 1)];
     const bestMonthKey = candidates.find((candidate) => !hasWeekdayMismatch(parseForMonth(candidate))) ?? candidates[0];
-    return findMainMonth(parseForMonth(bestMonthKey).entries.map((entry) => entry.date)).monthKey ?? bestMonthKey;
+    const dates = new Set(parseForMonth(bestMonthKey).entries.map((entry) => entry.date));
+    const mainMonthKey = findMainMonth(dates).monthKey ?? bestMonthKey;
+    // Day numbers across a rollover (31, 1) all move with the preset month, so they cannot decide it.
+    return parseForMonth(mainMonthKey).entries.some((entry) => dates.has(entry.date)) ? mainMonthKey : bestMonthKey;
 }

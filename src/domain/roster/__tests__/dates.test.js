@@ -104,6 +104,12 @@ describe('detectRosterMonth', () => {
         expect(detectMonth([['30/4 D'], ['1/5 N'], ['2/5 D']])).toBe('2027-05');
     });
 
+    test('keeps the month of the title when most shifts are before a rollover', () => {
+        const rows = [['April 2027'], ['Name', '30', '31', '1', '2', '3'], ['Mona', 'D', 'N', '', 'D', '']];
+
+        expect(detectMonth(rows)).toBe('2027-04');
+    });
+
     test('uses the next month when only its weekdays fit', () => {
         expect(detectMonth([['', 'Thu', 'Fri', 'Sat'], ...GRID])).toBe('2027-04');
     });
