@@ -8,7 +8,7 @@ import { vacationDaySchema } from '../domain/recordSchemas';
 import { getVacationRangeError, isShiftOnDates, previewVacation } from '../domain/vacation';
 import { selectAllRecords, selectRecordsInRange } from '../store/selectors';
 import { useServices } from './useServices';
-import { useProfile, useUserState, useUserStore } from './useUserStore';
+import { useProfile, useUserState } from './useUserStore';
 
 const formSchema = vacationDaySchema.pick({ note: true });
 
@@ -17,7 +17,6 @@ const formSchema = vacationDaySchema.pick({ note: true });
  * picked, and `preview` is `null` while there is no range or it has a `rangeError`.
  */
 export function useVacationForm(entry) {
-    const { store } = useUserStore();
     const { haptics } = useServices();
     const profile = useProfile();
     const form = useForm({
@@ -30,9 +29,12 @@ export function useVacationForm(entry) {
     );
     const [excludedDates, setExcludedDates] = useState([]);
     const entryDates = entry?.days.map((day) => day.date) ?? [];
-    // Read once, or the days just saved would be announced as already taken while the editor closes.
-    const [otherDays] = useState(() =>
-        selectAllRecords(store.getState().vacationDays).filter((day) => !entryDates.includes(day.date)),
+    // Without these, the days just saved would be announced as already taken while the editor closes.
+    const [submittedDates, setSubmittedDates] = useState([]);
+    const otherDays = useUserState(({ vacationDays }) =>
+        selectAllRecords(vacationDays).filter(
+            ({ date }) => !entryDates.includes(date) && !submittedDates.includes(date),
+        ),
     );
 
     const rangeError = range && getVacationRangeError(range, profile.internshipStart);
@@ -79,5 +81,6 @@ export function useVacationForm(entry) {
         selectDate,
         setRangeDate,
         toggleDate,
+        setSubmittedDates,
     };
 }

@@ -27,7 +27,7 @@ export default function VacationEditorScreen({ navigation, route }) {
     const dialog = useDialog();
     const toast = useToast();
     const vacationForm = useVacationForm(entry);
-    const { form, rangeError, preview, conflictingShifts, isDirty, toggleDate } = vacationForm;
+    const { form, rangeError, preview, conflictingShifts, isDirty, toggleDate, setSubmittedDates } = vacationForm;
     const leaveScreen = useDiscardGuard(isDirty);
     const dates = preview?.chargedDates ?? [];
 
@@ -40,6 +40,7 @@ export default function VacationEditorScreen({ navigation, route }) {
             if (!cancelledShifts) {
                 return;
             }
+            setSubmittedDates(dates);
             const { undo } = await saveVacation(userStore, { dates, note, replacedDays: entry?.days, cancelledShifts });
             const message = joinDetails(
                 entry ? t('vacation.updated') : t('vacation.added', { count: dates.length }),

@@ -1,9 +1,9 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRotationBlock, buildShift, buildVacationDay } from '../../../../dev/testing/factories';
-import { advanceTime, pickValue, press, typeText } from '../../../../dev/testing/interactions';
+import { advanceTime, pickValue, press, pressDays, typeText } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { openVacationTab } from '../../../../dev/testing/vacationSteps';
+import { listVacationDates, openVacationTab } from '../../../../dev/testing/vacationSteps';
 import { DEFAULT_SHIFT_TIMES } from '../../../domain/shifts';
 
 /** Sets `fields` on the only record of `collection` on the server, as another phone's push does. */
@@ -89,6 +89,28 @@ test('the Vacation editor keeps a note from another phone', async () => {
     await press('Save 2 days');
 
     expect(app.listSyncedRecords('vacationDays')).toMatchObject([{ note }, { note }]);
+});
+
+test('the Vacation editor charges a day that another phone has removed', async () => {
+    const app = await openVacationTab({ vacationDays: [buildVacationDay({ date: '2027-03-15' })] });
+    await press('Add days');
+    await pressDays('2027-03-15', '2027-03-16');
+    await editRemotely(app, 'vacationDays', { deleted: true });
+
+    await press(/^Save/);
+
+    expect(listVacationDates(app)).toEqual(['2027-03-15', '2027-03-16']);
+});
+
+test('the Vacation editor counts a day from another phone in the new balance', async () => {
+    const app = await openVacationTab();
+    await press('Add days');
+    await pressDays('2027-03-15');
+
+    await act(async () => app.backend.seedDocuments({ vacationDays: [buildVacationDay({ date: '2027-03-20' })] }));
+    await advanceTime();
+
+    expect(screen.getByLabelText(/New balance 8$/)).toBeOnTheScreen();
 });
 
 test('the Profile screen keeps an allowance from another phone', async () => {
