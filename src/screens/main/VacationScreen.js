@@ -7,7 +7,6 @@ import SegmentedControl from '../../components/common/SegmentedControl';
 import TabScreen from '../../components/common/TabScreen';
 import BalanceCard from '../../components/vacation/BalanceCard';
 import VacationSection from '../../components/vacation/VacationSection';
-import { isDateInRange } from '../../domain/dates';
 import { INTERNSHIP_YEARS, getInternshipYear, getInternshipYearRange } from '../../domain/internship';
 import { countDaysInYear, getVacationBalance, groupVacationEntries } from '../../domain/vacation';
 import { useToday } from '../../hooks/useClock';
@@ -21,7 +20,8 @@ export default function VacationScreen({ navigation, route }) {
     const profile = useProfile();
     const vacationDays = selectAllRecords(useUserState((state) => state.vacationDays));
 
-    const internshipYear = route.params?.internshipYear ?? getInternshipYear(today, profile.internshipStart);
+    const currentYear = getInternshipYear(today, profile.internshipStart);
+    const internshipYear = route.params?.internshipYear ?? currentYear;
     const yearRange = getInternshipYearRange(internshipYear, profile.internshipStart);
     const entries = groupVacationEntries(vacationDays).filter(
         (entry) => countDaysInYear(entry.days, internshipYear, profile.internshipStart) > 0,
@@ -30,7 +30,9 @@ export default function VacationScreen({ navigation, route }) {
     const pastEntries = entries.filter((entry) => entry.endDate < today).reverse();
 
     function handleAddPress() {
-        navigation.navigate('VacationEditor', { date: isDateInRange(today, yearRange) ? today : yearRange.startDate });
+        // Year 2 also holds every date after yearRange.endDate.
+        const isInProgress = internshipYear === currentYear && today >= yearRange.startDate;
+        navigation.navigate('VacationEditor', { date: isInProgress ? today : yearRange.startDate });
     }
 
     const sectionProps = { internshipYear, onEntryPress: (entry) => navigation.navigate('VacationEditor', { entry }) };

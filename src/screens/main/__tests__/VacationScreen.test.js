@@ -114,3 +114,11 @@ describe('a saved entry', () => {
         expect(screen.getByLabelText('23–25 March, Wedding, 3 days')).toBeOnTheScreen();
     });
 });
+
+test('opens Add days on the current month when the internship runs past 24 months', async () => {
+    await openVacationTab({ profile: { internshipStart: '2025-03-01' } });
+
+    await press('Add days');
+
+    expect(screen.getByText('March 2027')).toBeOnTheScreen();
+});
