@@ -9,12 +9,14 @@ import ChargedDates from '../../components/vacation/ChargedDates';
 import VacationRangePicker from '../../components/vacation/VacationRangePicker';
 import VacationSummary from '../../components/vacation/VacationSummary';
 import VacationWarnings from '../../components/vacation/VacationWarnings';
+import { getInternshipYear } from '../../domain/internship';
 import { MAX_NOTE_LENGTH } from '../../domain/recordSchemas';
 import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
 import { useDialog } from '../../hooks/useDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToast } from '../../hooks/useToast';
-import { useUserStore } from '../../hooks/useUserStore';
+import { useProfile, useUserStore } from '../../hooks/useUserStore';
 import { useVacationForm } from '../../hooks/useVacationForm';
 import { t } from '../../i18n';
 import { formatDateRange, joinDetails } from '../../i18n/format';
@@ -26,6 +28,7 @@ export default function VacationEditorScreen({ navigation, route }) {
     const userStore = useUserStore();
     const dialog = useDialog();
     const toast = useToast();
+    const currentYear = getInternshipYear(useToday(), useProfile().internshipStart);
     const vacationForm = useVacationForm(entry);
     const { form, rangeError, preview, conflictingShifts, isDirty, toggleDate, setSubmittedDates } = vacationForm;
     const leaveScreen = useDiscardGuard(isDirty);
@@ -48,7 +51,8 @@ export default function VacationEditorScreen({ navigation, route }) {
             );
             toast.show(message, { undo });
             const { internshipYear } = preview.balances[0];
-            leaveScreen(() => navigation.popTo('Tabs', { screen: 'Vacation', params: { internshipYear } }));
+            const params = { internshipYear: internshipYear === currentYear ? undefined : internshipYear };
+            leaveScreen(() => navigation.popTo('Tabs', { screen: 'Vacation', params }));
         }),
     );
     const deletion = useAction(async () => {

@@ -43,7 +43,7 @@ export default function VacationScreen({ navigation, route }) {
                 label={t('vacation.internshipYear')}
                 options={INTERNSHIP_YEARS.map((year) => ({ value: year, label: t('common.internshipYear', { year }) }))}
                 value={internshipYear}
-                onChange={(year) => navigation.setParams({ internshipYear: year })}
+                onChange={(year) => navigation.setParams({ internshipYear: year === currentYear ? undefined : year })}
             />
             <BalanceCard yearRange={yearRange} balance={getVacationBalance(profile, vacationDays, internshipYear)} />
             <Button icon={Plus} label={t('vacation.add')} onPress={handleAddPress} />

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildShift } from '../../../../dev/testing/factories';
-import { advanceTime, openTab } from '../../../../dev/testing/interactions';
+import { advanceTime, openTab, press, pressDays } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { toLocalDate } from '../../../domain/dates';
 
@@ -28,6 +28,20 @@ test('Stats shows the new month', async () => {
 
 test('Vacation shows the new internship year', async () => {
     await resumeAfterMidnight('Vacation', { profile: { internshipStart: '2026-04-01' } });
+
+    expect(screen.getByRole('radio', { name: 'Year 2' })).toBeChecked();
+});
+
+test('Vacation shows the new internship year after days were added in the old one', async () => {
+    const app = await renderApp({ now: toLocalDate('2027-03-31'), profile: { internshipStart: '2026-04-01' } });
+    await openTab('Vacation');
+    await press('Add days');
+    await pressDays('2027-03-31');
+    await press('Save 1 day');
+
+    jest.setSystemTime(toLocalDate('2027-04-01', '00:01'));
+    await act(async () => app.services.appState.resume());
+    await advanceTime();
 
     expect(screen.getByRole('radio', { name: 'Year 2' })).toBeChecked();
 });
