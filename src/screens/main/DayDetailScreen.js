@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState } from 'react';
 
 import DayClockIns from '../../components/attendance/DayClockIns';
 import DayColleagues from '../../components/calendar/DayColleagues';
@@ -26,6 +28,8 @@ const TOAST_CLEARANCE = 40;
 /** Route params: `{ date }`. */
 export default function DayDetailScreen({ navigation, route }) {
     const { date } = route.params;
+    const isFocused = useIsFocused();
+    const [isClosed, setIsClosed] = useState(false);
     const today = useToday();
     const blocks = useUserState((state) => state.rotationBlocks);
     const hasGroup = useUserState((state) => Boolean(state.group));
@@ -39,15 +43,16 @@ export default function DayDetailScreen({ navigation, route }) {
 
     const handleAddPress = () => navigation.navigate('ShiftEditor', { date });
 
-    function handleClose() {
-        // The sheet can finish closing after the back button has already removed its route.
-        if (navigation.isFocused()) {
+    // The sheet can finish closing after its route was removed, or covered by an editor. A covered route is removed
+    // when it has focus again, or it would stay invisible over the tabs and block every touch.
+    useEffect(() => {
+        if (isClosed && isFocused) {
             navigation.goBack();
         }
-    }
+    }, [isClosed, isFocused, navigation]);
 
     return (
-        <Sheet onClose={handleClose}>
+        <Sheet onClose={() => setIsClosed(true)}>
             <Box flexDirection="row" alignItems="center" gap="m" paddingStart="xs">
                 <Box flex={1}>
                     <Text variant="title" role="heading">

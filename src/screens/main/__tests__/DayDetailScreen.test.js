@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildShift, buildVacationDay } from '../../../../dev/testing/factories';
-import { doubleTap, press } from '../../../../dev/testing/interactions';
+import { advanceTime, doubleTap, press } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function openFriday(options) {
@@ -105,4 +106,28 @@ test('shows an error on a shift that the server refuses', async () => {
     await press('Cancel shift');
 
     expect(screen.getByText('Saved on this phone, but the server did not accept it.')).toBeOnTheScreen();
+});
+
+/** The library calls `onClose` at the end of its closing animation, which its mock does not run. */
+async function finishClosingSheet() {
+    await act(async () => screen.UNSAFE_getByType(BottomSheet).props.onClose());
+    await advanceTime();
+}
+
+test('returns to the Calendar when the sheet has closed', async () => {
+    await openFriday();
+
+    await finishClosingSheet();
+
+    expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
+});
+
+test('returns to the Calendar from an editor that was opened while the sheet was closing', async () => {
+    await openFriday();
+    await press(/^No shift on this day/);
+    await finishClosingSheet();
+
+    await press('Save shift');
+
+    expect(screen.getByRole('tab', { name: 'Calendar' })).toBeSelected();
 });
