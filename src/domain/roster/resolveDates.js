@@ -6,8 +6,6 @@ import { listWords, normalizeText } from './text';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
-// A step back of this many days on a date axis (31, 1) is the start of the next month.
-const MIN_ROLLOVER_DAYS = 20;
 // Two dates such as 1/2 and 1/3 are plausible in both orders.
 const MIN_MONTH_FIRST_DATE_COUNT = 3;
 // "شهر 4", "4/2027" and "2027/4". The last two must not be part of a full date.
@@ -75,29 +73,6 @@ export function isMonthFirstColumn(datePartsList, monthKey) {
         (ambiguousParts.some((dateParts) => dateParts.month > 12) ||
             monthFirst.dateCount >= MIN_MONTH_FIRST_DATE_COUNT ||
             (monthFirst.dateCount > 1 && monthFirst.monthKey === monthKey))
-    );
-}
-
-/**
- * Adds `monthOffset` to the day numbers of a date axis that crosses a month's end (26 … 31, 1 … 25). The month with
- * most days has offset 0. `axis` holds date parts, and `null` where a position has no date.
- */
-export function addMonthOffsets(axis) {
-    const runLengths = [0];
-    let previousDay = 0;
-    const runIndexes = axis.map((dateParts) => {
-        if (dateParts?.month === null) {
-            if (previousDay - dateParts.day >= MIN_ROLLOVER_DAYS) {
-                runLengths.push(0);
-            }
-            previousDay = dateParts.day;
-            runLengths[runLengths.length - 1] += 1;
-        }
-        return runLengths.length - 1;
-    });
-    const mainRunIndex = runLengths.indexOf(Math.max(...runLengths));
-    return axis.map((dateParts, index) =>
-        dateParts?.month === null ? { ...dateParts, monthOffset: runIndexes[index] - mainRunIndex } : dateParts,
     );
 }
 

@@ -49,7 +49,7 @@ export const roster = {
         missingName: 'لا يوجد اسم في هذا الصف.',
         missingLabel: 'تاريخ بدون وردية.',
         severalDates: 'أكثر من تاريخ أو رقم. اكتب كل وردية في سطر.',
-        struckThrough: 'مشطوب في الرسالة.',
+        cancelled: 'مشطوب أو مكتوب أنه ملغي.',
         impossibleDate: 'هذا التاريخ غير موجود.',
         weekdayMismatch: 'اليوم لا يطابق التاريخ: {{date}} يوافق {{weekday}}.',
     },

@@ -45,7 +45,7 @@ export const roster = {
         missingName: 'No name on this row.',
         missingLabel: 'A date without a shift.',
         severalDates: 'More than one date or number. Put each shift on its own line.',
-        struckThrough: 'Crossed out in the message.',
+        cancelled: 'Crossed out or marked as cancelled.',
         impossibleDate: 'This date does not exist.',
         weekdayMismatch: 'The weekday does not match: {{date}} is a {{weekday}}.',
     },

@@ -1,8 +1,8 @@
 // A row per date and a column per shift, with names in the cells. Columns headed by a person hold labels instead.
 import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
+import { addMonthOffsets } from '../monthOffsets';
 import { hasMostlyLabels, splitNames } from '../names';
-import { addMonthOffsets } from '../resolveDates';
 import {
     findDateColumn,
     findWeekdayColumn,
@@ -52,17 +52,19 @@ function fillMergedDates(dates, isEmptyCell) {
     return filledDates;
 }
 
-function readAssignments(section) {
+function readDateAxis(section) {
+    const [dateIndex, weekdayIndex] = [findDateColumn(section), findWeekdayColumn(section.rows)];
+    return section.rows.map((row) => parseDateCells(row[dateIndex], row[weekdayIndex]));
+}
+
+function readAssignments(section, axis) {
     const { header, rows } = section;
     const dateIndex = findDateColumn(section);
     if (dateIndex === -1) {
         return rows.map((row) => ({ text: formatRow(row), reason: 'missingDate' }));
     }
     const weekdayIndex = findWeekdayColumn(rows);
-    const dates = fillMergedDates(
-        addMonthOffsets(rows.map((row) => parseDateCells(row[dateIndex], row[weekdayIndex]))),
-        (index) => !rows[index][dateIndex] && !rows[index][weekdayIndex],
-    );
+    const dates = fillMergedDates(axis, (index) => !rows[index][dateIndex] && !rows[index][weekdayIndex]);
     const columns = listHeadings(header, Math.max(...rows.map((row) => row.length)))
         .map((heading, index) => ({ heading, index }))
         .filter(({ heading, index }) => heading && index !== dateIndex && index !== weekdayIndex)
@@ -88,10 +90,10 @@ function readAssignments(section) {
 }
 
 export function readDatesByShifts(rows, monthKey) {
-    return splitSections(rows, isHeader, monthKey)
-        .flatMap(splitAdjacentTables)
-        .map((section) => ({
-            titleRows: section.titleRows,
-            assignments: readAssignments(section),
-        }));
+    const sections = splitSections(rows, isHeader, monthKey).flatMap(splitAdjacentTables);
+    const axes = addMonthOffsets(sections.map(readDateAxis));
+    return sections.map((section, index) => ({
+        titleRows: section.titleRows,
+        assignments: readAssignments(section, axes[index]),
+    }));
 }

@@ -42,13 +42,19 @@ function isLabelWithHours(line) {
     return Boolean(shift?.type && shift.hours) && !extractDateParts(removeHours(text));
 }
 
-function readShift(text) {
+/** "Night 5/7/12" is three days of the month rather than a date in 2012. */
+function isDayList(text, { year }, monthKey) {
+    const isYearAbbreviated = year !== null && !normalizeText(text).includes(String(year));
+    return isYearAbbreviated && Math.abs(year - Number(monthKey.slice(0, 4))) > 1;
+}
+
+function readShift(text, monthKey) {
     const extracted = extractLineDate(text);
     if (!extracted || isLabelWithHours(text)) {
         return { text, reason: 'missingDate' };
     }
     if (STRIKE_THROUGH_PATTERN.test(text)) {
-        return { text, reason: 'struckThrough' };
+        return { text, reason: 'cancelled' };
     }
     const { dateParts } = extracted;
     const label = trimPunctuation(extracted.remainder.replace(/\( *\)/g, ' ').replace(/ +/g, ' '));
@@ -59,18 +65,18 @@ function readShift(text) {
     if (listWords(label).length === 0) {
         return { text, reason: 'missingLabel' };
     }
-    if (/(^|[^a-z])\d/.test(removeHours(label))) {
+    if (/(^|[^a-z])\d/.test(removeHours(label)) || isDayList(text, dateParts, monthKey)) {
         return { text, reason: 'severalDates' };
     }
     return { text, name: null, dateParts, label: restoreSpelling(label, text) };
 }
 
-function readLine(line) {
+function readLine(line, monthKey) {
     if (line.length > MAX_LINE_LENGTH) {
         return [{ text: line, reason: 'severalDates' }];
     }
-    const shifts = line.split(/[,،;]/).map((part) => readShift(part.trim()));
-    return shifts.every((shift) => shift.dateParts) ? shifts : [readShift(line)];
+    const shifts = line.split(/[,،;]/).map((part) => readShift(part.trim(), monthKey));
+    return shifts.every((shift) => shift.dateParts) ? shifts : [readShift(line, monthKey)];
 }
 
 /** A heading between the shifts, such as "April:", gives its month to the day numbers below it. */
@@ -92,7 +98,7 @@ function applyMonthHeadings(assignments, monthKey) {
 export function readMessage(rows, monthKey) {
     const assignments = rows
         .flatMap((row) => formatRow(row).split('\n'))
-        .flatMap((line) => readLine(line.replace(SENDER_PATTERN, '')));
+        .flatMap((line) => readLine(line.replace(SENDER_PATTERN, ''), monthKey));
     const firstShiftIndex = Math.max(
         assignments.findIndex((assignment) => assignment.dateParts),
         0,

@@ -1,8 +1,8 @@
 // A row per person and a column per day, with labels in the cells. Rows headed by a shift hold names instead.
 import { parseDateCell, parseDateCells } from '../dateParts';
 import { isShiftLabel } from '../labels';
+import { addMonthOffsets } from '../monthOffsets';
 import { hasMostlyLabels, removeTitles, splitNames } from '../names';
-import { addMonthOffsets } from '../resolveDates';
 import { findNameColumn, findWeekdayRow, formatRow, getHeaderRole, splitSections } from '../table';
 import { hasLetter } from '../text';
 
@@ -56,11 +56,15 @@ function readRow(row, { header, dates, nameIndex, isSinglePerson }) {
     });
 }
 
-function readAssignments(section) {
+function readDateAxis(section) {
+    const weekdayRow = findWeekdayRow(section);
+    return section.header.map((cell, index) => parseDateCells(cell, weekdayRow?.[index]));
+}
+
+function readAssignments(section, dates) {
     const { header } = section;
     const weekdayRow = findWeekdayRow(section);
     const rows = section.rows.filter((row) => row !== weekdayRow);
-    const dates = addMonthOffsets(header.map((cell, index) => parseDateCells(cell, weekdayRow?.[index])));
     const namedIndex = findNameColumn({ header, rows }, (index) => !dates[index]);
     // The corner cell may say "Day" or "Shift", which findNameColumn does not take for names.
     const nameIndex = namedIndex === -1 && !dates[0] ? 0 : namedIndex;
@@ -69,8 +73,10 @@ function readAssignments(section) {
 }
 
 export function readPeopleByDays(rows, monthKey) {
-    return splitSections(rows, isHeader, monthKey).map((section) => ({
+    const sections = splitSections(rows, isHeader, monthKey);
+    const axes = addMonthOffsets(sections.map(readDateAxis));
+    return sections.map((section, index) => ({
         titleRows: section.titleRows,
-        assignments: readAssignments(section),
+        assignments: readAssignments(section, axes[index]),
     }));
 }

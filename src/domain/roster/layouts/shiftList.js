@@ -13,7 +13,9 @@ import {
     splitAdjacentTables,
     splitSections,
 } from '../table';
-import { hasLetter } from '../text';
+import { hasLetter, normalizeText } from '../text';
+
+const CANCELLED_PATTERN = /^(cancell?ed|ملغي|ملغيه|ملغاه|اتلغت)$/;
 
 /** The cells under "Night shift" are names. "Day" alone may head a column of weekdays. */
 function isShiftTypeHeading(cell) {
@@ -44,10 +46,14 @@ function findColumns(section) {
         (cell, index) => index !== date && index !== hours && roles[index] !== 'name' && isShiftLabel(cell),
     );
     const label = knownLabel === -1 ? roles.indexOf('shift') : knownLabel;
+    // Only numbered headings ("Shift 2") count, since "Type" and "Code" can describe the same shift twice.
+    const otherLabels = [...roles.keys()].filter(
+        (index) => roles[index] === 'shift' && index !== label && /\d/.test(normalizeText(section.header[index])),
+    );
     const name = findNameColumn(section, (index) => ![date, weekday, label].includes(index));
     // Under "Date, Duty" the cells are names, which is the dates-by-shifts layout.
     const hasLabels = knownLabel !== -1 || roles.includes('name') || start !== -1;
-    return hasLabels && date !== -1 ? { date, weekday, label, name, start, end, hours } : null;
+    return hasLabels && date !== -1 ? { date, weekday, label, otherLabels, name, start, end, hours } : null;
 }
 
 function readRow(row, columns) {
@@ -59,12 +65,17 @@ function readRow(row, columns) {
     if (!dateParts && !label) {
         return [{ text, reason: 'missingDate' }];
     }
-    if (columns.name === -1) {
-        return [{ text, name: null, dateParts, label }];
+    if (row.some((cell) => CANCELLED_PATTERN.test(normalizeText(cell)))) {
+        return [{ text, dateParts, reason: 'cancelled' }];
     }
-    return hasLetter(nameCell)
-        ? listNames(nameCell).map((name) => ({ text, name, dateParts, label }))
-        : [{ text, dateParts, reason: 'missingName' }];
+    if (columns.name !== -1 && !hasLetter(nameCell)) {
+        return [{ text, dateParts, reason: 'missingName' }];
+    }
+    const names = columns.name === -1 ? [null] : listNames(nameCell);
+    const otherLabels = columns.otherLabels.map((index) => row[index] ?? '').filter(isShiftLabel);
+    return names.flatMap((name) =>
+        [label, ...otherLabels].map((rowLabel) => ({ text, name, dateParts, label: rowLabel })),
+    );
 }
 
 /** Rows that are copied without their header are a list when most have a name before the label. */
