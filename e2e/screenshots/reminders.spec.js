@@ -19,6 +19,11 @@ test('permission offer', async ({ page, openScenario, capture }) => {
     await capture('02-editor-denied');
 });
 
+test('a new phone', async ({ openScenario, capture }) => {
+    await openScenario({ ...buildSeedScenario(), notifications: { permission: 'undetermined' } });
+    await capture('10-new-phone');
+});
+
 test('settings', async ({ page, openScenario, capture }) => {
     await openScenario({ ...buildSeedScenario(), notifications: { hasExactAlarmSetting: true } });
     await press(page, t('common.settings'));

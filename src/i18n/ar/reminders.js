@@ -18,6 +18,8 @@ export const reminders = {
         decline: 'ليس الآن',
     },
     offNotice: 'التذكيرات متوقفة — فعّلها من الإعدادات',
+    setupNotice: 'التذكيرات لم تُفعَّل على هذا الهاتف بعد.',
+    setUp: 'إعداد التذكيرات',
     openSettings: 'فتح إعدادات الهاتف',
     settings: {
         notifications: 'الإشعارات',

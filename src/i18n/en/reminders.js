@@ -14,6 +14,8 @@ export const reminders = {
         decline: 'Not now',
     },
     offNotice: 'Reminders off — enable in Settings',
+    setupNotice: 'Reminders are not on for this phone yet.',
+    setUp: 'Set up reminders',
     openSettings: 'Open phone settings',
     settings: {
         notifications: 'Notifications',

@@ -10,6 +10,7 @@ import WeekView from '../../components/calendar/WeekView';
 import Box from '../../components/common/Box';
 import IconButton from '../../components/common/IconButton';
 import TabScreen from '../../components/common/TabScreen';
+import ReminderSetupNotice from '../../components/reminders/ReminderSetupNotice';
 import {
     DAYS_PER_WEEK,
     addDaysToDate,
@@ -73,6 +74,7 @@ export default function CalendarScreen({ navigation, route }) {
     );
     const header = (
         <Box gap="s" paddingBottom="s">
+            <ReminderSetupNotice />
             <RotationBanner />
             <CalendarControls
                 view={view}
