@@ -20,8 +20,8 @@ const STANDALONE_LEVELS = [
     { name: 'Build', command: buildJestCommand('build') },
 ];
 const EMULATOR_LEVELS = [
-    // The Functions emulator starts a process for each concurrent call, so more workers only add load.
-    { name: 'Backend', command: [...buildJestCommand('backend'), '--maxWorkers', '2'] },
+    // One file at a time: the Firestore emulator can stall a client's listeners while another client writes heavily.
+    { name: 'Backend', command: [...buildJestCommand('backend'), '--runInBand'] },
     { name: 'End to end', command: ['playwright', 'test', '--project', 'e2e'] },
 ];
 

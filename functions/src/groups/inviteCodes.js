@@ -6,10 +6,18 @@ const INVITE_CODE_LENGTH = 6;
 // 0, O, 1 and I are excluded because they are easy to confuse.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-/** Resolves to the group's snapshot, or `undefined`. */
+function queryByInviteCode(inviteCode) {
+    return getCollection('groups').where('inviteCode', '==', inviteCode).limit(1);
+}
+
+/**
+ * Resolves to the group's snapshot, or `undefined`. Only the matching document is read in `transaction`: a query in it
+ * would lock more than that, and two joins of different groups could deadlock.
+ */
 async function findGroupByInviteCode(transaction, inviteCode) {
-    const groups = await transaction.get(getCollection('groups').where('inviteCode', '==', inviteCode).limit(1));
-    return groups.docs[0];
+    const [match] = (await queryByInviteCode(inviteCode).get()).docs;
+    const group = match && (await transaction.get(match.ref));
+    return group?.get('inviteCode') === inviteCode ? group : undefined;
 }
 
 function generateInviteCode() {
@@ -21,7 +29,7 @@ async function generateUniqueInviteCode(transaction) {
     let inviteCode;
     do {
         inviteCode = generateInviteCode();
-    } while (await findGroupByInviteCode(transaction, inviteCode));
+    } while (!(await transaction.get(queryByInviteCode(inviteCode))).empty);
     return inviteCode;
 }
 

@@ -1,6 +1,11 @@
 import { createUser, writeDocuments } from '../../../dev/emulators/admin';
 import { buildSharedShiftDocument } from '../../../dev/seed/serverDocuments';
-import { createUserWithProfile, startEmulatorDevice, waitUntilPushed } from '../../../dev/testing/emulatorDevice';
+import {
+    createEmulatorDevice,
+    createUserWithProfile,
+    startEmulatorDevice,
+    waitUntilPushed,
+} from '../../../dev/testing/emulatorDevice';
 import { buildShift } from '../../../dev/testing/factories';
 import { listUserKeys } from '../../../dev/testing/testDevice';
 import { waitUntil } from '../../../dev/testing/waitUntil';
@@ -25,19 +30,44 @@ function waitForOnDuty(device, onDutyDevices) {
     );
 }
 
+/** Adds `getAnsweredColleagueCount()`, the size of the last colleague query that the server has answered. */
+async function startMemberDevice() {
+    const device = createEmulatorDevice();
+    const { subscribeToSharedShifts } = device.database;
+    let answeredColleagueCount = 0;
+    jest.spyOn(device.database, 'subscribeToSharedShifts').mockImplementation((filter, onNext, onError) => {
+        function handleSnapshot(snapshot) {
+            answeredColleagueCount = snapshot.isFromCache ? answeredColleagueCount : filter.userIds.length;
+            onNext(snapshot);
+        }
+        return subscribeToSharedShifts(filter, handleSnapshot, onError);
+    });
+    await startEmulatorDevice(await createUserWithProfile(), device);
+    return { ...device, getAnsweredColleagueCount: () => answeredColleagueCount };
+}
+
+/** Resolves when each of `devices` shows them all as its group, and is listening to the others' shifts. */
+function waitForMembers(devices) {
+    return waitUntil(() =>
+        devices.forEach((device) => {
+            expect(device.getState().group.members).toHaveLength(devices.length);
+            expect(device.getAnsweredColleagueCount()).toBe(devices.length - 1);
+        }),
+    );
+}
+
 /** Returns the devices of a new group's members, the owner's first. */
 async function startGroup(memberCount) {
-    const devices = await Promise.all(
-        Array.from({ length: memberCount }, async () => startEmulatorDevice(await createUserWithProfile())),
-    );
+    const devices = [];
+    while (devices.length < memberCount) {
+        devices.push(await startMemberDevice());
+    }
     await devices[0].functions.call('createGroup', { name: 'Unit 5' });
     const inviteCode = await waitUntil(() => devices[0].getState().group.inviteCode);
-    for (const device of devices.slice(1)) {
-        await device.functions.call('joinGroup', { inviteCode });
+    for (let index = 1; index < memberCount; index++) {
+        await devices[index].functions.call('joinGroup', { inviteCode });
+        await waitForMembers(devices.slice(0, index + 1));
     }
-    await waitUntil(() =>
-        devices.forEach((device) => expect(device.getState().group.members).toHaveLength(memberCount)),
-    );
     return devices;
 }
 
@@ -94,6 +124,7 @@ test('the remaining members stay live after a removal', async () => {
     await waitForOnDuty(member, [removedMember]);
 
     await owner.functions.call('removeMember', { memberId: removedMember.getUserStore().userId });
+    await waitForMembers([owner, member]);
     await saveShift(owner);
 
     await waitForOnDuty(member, [owner]);
